@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/mediaStore';
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+/** Everything outside the process. Each entry point passes its own implementation. */
+export interface ServerDependencies {
+  pool: Pool;
+  mediaStore: MediaStore;
+  mailer: Mailer;
+  clock: Clock;
+  /** The origin that visitors use, without a trailing slash. */
+  publicUrl: string;
+}

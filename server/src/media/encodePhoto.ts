@@ -1,0 +1,43 @@
+import sharp from 'sharp';
+import { HttpError } from '../http/HttpError';
+
+const MAX_PIXEL_COUNT = 50_000_000;
+const MAX_SIDE_PX = 2048;
+const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+export interface EncodedPhoto {
+  content: Buffer;
+  width: number;
+  height: number;
+}
+
+function createPhotoError(statusCode: number, code: string, message: string): HttpError {
+  return new HttpError(statusCode, code, message, { file: message });
+}
+
+function rejectInvalidImage(): never {
+  throw createPhotoError(400, 'invalid_image', 'file must be a complete JPEG, PNG or WebP image');
+}
+
+/** Returns an upright JPEG. sharp drops all metadata unless asked to keep it. */
+export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
+  if (input.length === 0) rejectInvalidImage();
+  const image = sharp(input, { limitInputPixels: false });
+  const { format, width, height } = await image.metadata().catch(rejectInvalidImage);
+  if (!SUPPORTED_FORMATS.includes(format)) rejectInvalidImage();
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw createPhotoError(
+      413,
+      'too_large',
+      `file must be at most 50 megapixels; received ${width} × ${height}`,
+    );
+  }
+  const { data, info } = await image
+    .autoOrient()
+    .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: '#ffffff' })
+    .jpeg({ quality: 85 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(rejectInvalidImage);
+  return { content: data, width: info.width, height: info.height };
+}

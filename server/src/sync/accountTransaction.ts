@@ -1,0 +1,28 @@
+import type { Pool, PoolClient } from 'pg';
+import { createAccountDeletedError } from '../auth/sessions';
+import { runTransaction } from '../database/pool';
+
+export interface AccountTransaction {
+  client: PoolClient;
+  stylistId: string;
+}
+
+/**
+ * Holds the account's row lock, so its versions commit in ascending order and a cursor never
+ * skips a record.
+ */
+export function runAccountTransaction<Result>(
+  pool: Pool,
+  stylistId: string,
+  callback: (transaction: AccountTransaction) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(pool, async client => {
+    const { rowCount } = await client.query({
+      name: 'lockAccount',
+      text: 'SELECT 1 FROM accounts WHERE stylist_id = $1 FOR NO KEY UPDATE',
+      values: [stylistId],
+    });
+    if (rowCount === 0) throw createAccountDeletedError();
+    return callback({ client, stylistId });
+  });
+}

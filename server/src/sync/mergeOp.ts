@@ -1,0 +1,118 @@
+import type { Payload } from '@foilio/domain/entities/entities';
+import type { AllergyChange } from '@foilio/domain/sync/allergyChanges';
+import { applyOpPayload } from '@foilio/domain/sync/opPayload';
+import type { SyncOp } from '@foilio/domain/sync/protocol';
+import {
+  assertCrossFieldRules,
+  parseNewRecord,
+  parseUpdatePayload,
+} from '@foilio/domain/sync/validatePayload';
+import { createTombstone, type StoredRecord } from './storedRecords';
+
+/** The timestamp of every field that has not been written since the record was created. */
+const CREATION_KEY = '*';
+
+export interface MergeResult {
+  /** The same object as the input when the op changes nothing. */
+  record: StoredRecord;
+  hasLostField: boolean;
+}
+
+/** Compares as a string: by time, then by op id. */
+function getOpTimestamp(op: SyncOp): string {
+  return `${op.createdAt} ${op.id}`;
+}
+
+function getTagKey(tag: string): string {
+  return `allergyTag:${tag}`;
+}
+
+/** Allergy notes merge instead of losing, so a replay is recognized by its op id. */
+function getNotesKey(op: SyncOp): string {
+  return `allergyNotes:${op.id}`;
+}
+
+function createRecord(op: SyncOp): StoredRecord {
+  const { addedAllergyTags, removedAllergyTags, replacedAllergyNotes, ...clientFields } =
+    op.payload;
+  const fields = op.entity === 'client' ? clientFields : op.payload;
+  const payload = parseNewRecord(op.entity, op.entityId, { createdAt: op.createdAt, ...fields });
+  const fieldTimestamps = { [CREATION_KEY]: getOpTimestamp(op) };
+  const record = {
+    entity: op.entity,
+    id: op.entityId,
+    payload,
+    fieldTimestamps,
+    updatedAt: op.createdAt,
+    deleted: false,
+  };
+
+  const hasAllergy =
+    addedAllergyTags !== undefined ||
+    payload.allergyNotes ||
+    (payload.allergyTags as string[] | undefined)?.length;
+  // Allergies take the update path, which gives each tag and note its own timestamp.
+  if (!hasAllergy) return record;
+  return updateRecord({ ...record, payload: { ...payload, allergyTags: [], allergyNotes: '' } }, op)
+    .record;
+}
+
+function updateRecord(record: StoredRecord, op: SyncOp): MergeResult {
+  const timestamp = getOpTimestamp(op);
+  const change: AllergyChange = parseUpdatePayload(op.entity, op.payload);
+  const {
+    allergyTags = [],
+    addedAllergyTags = [],
+    removedAllergyTags = [],
+    allergyNotes,
+    replacedAllergyNotes = '',
+    ...plainFields
+  } = change;
+
+  const wonTimestamps: Record<string, string> = {};
+  let hasLostField = false;
+  function claimKey(key: string, defaultTimestamp = ''): boolean {
+    const isNewer = timestamp > (record.fieldTimestamps[key] ?? defaultTimestamp);
+    if (isNewer) wonTimestamps[key] = timestamp;
+    else hasLostField = true;
+    return isNewer;
+  }
+
+  const wonPayload: Payload = Object.fromEntries(
+    Object.entries(plainFields).filter(([field]) =>
+      claimKey(field, record.fieldTimestamps[CREATION_KEY]),
+    ),
+  );
+  if (op.entity === 'client') {
+    wonPayload.addedAllergyTags = [...allergyTags, ...addedAllergyTags].filter(tag =>
+      claimKey(getTagKey(tag)),
+    );
+    wonPayload.removedAllergyTags = removedAllergyTags.filter(tag => claimKey(getTagKey(tag)));
+    if (
+      allergyNotes !== undefined &&
+      allergyNotes !== replacedAllergyNotes &&
+      claimKey(getNotesKey(op))
+    ) {
+      Object.assign(wonPayload, { allergyNotes, replacedAllergyNotes });
+    }
+  }
+  if (Object.keys(wonTimestamps).length === 0) return { record, hasLostField };
+
+  const payload = applyOpPayload(op.entity, record.payload, wonPayload);
+  assertCrossFieldRules(op.entity, op.entityId, payload);
+  const fieldTimestamps = { ...record.fieldTimestamps, ...wonTimestamps };
+  const updatedAt = op.createdAt > record.updatedAt ? op.createdAt : record.updatedAt;
+  return { record: { ...record, payload, fieldTimestamps, updatedAt }, hasLostField };
+}
+
+/** The latest write wins for each field, and a delete beats any edit. */
+export function mergeOp(record: StoredRecord | undefined, op: SyncOp): MergeResult {
+  if (record?.deleted) return { record, hasLostField: op.op === 'upsert' };
+  if (op.op === 'delete') {
+    return {
+      record: createTombstone({ entity: op.entity, id: op.entityId }, op.createdAt),
+      hasLostField: false,
+    };
+  }
+  return record ? updateRecord(record, op) : { record: createRecord(op), hasLostField: false };
+}

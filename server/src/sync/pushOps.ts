@@ -1,0 +1,80 @@
+import {
+  getRecordKey,
+  syncOpSchema,
+  type RecordReference,
+  type RejectedOp,
+  type SyncOp,
+} from '@foilio/domain/sync/protocol';
+import { InvalidPayloadError } from '@foilio/domain/sync/validatePayload';
+import type { AccountTransaction } from './accountTransaction';
+import { applyClientDeletions } from './applyClientDeletions';
+import { assertOpAllowed } from './assertOpAllowed';
+import { mergeOp } from './mergeOp';
+import { OpRejection } from './OpRejection';
+import { RecordBatch } from './RecordBatch';
+
+export interface PushResult {
+  rejectedOps: RejectedOp[];
+  /** Records on which an op lost a field. The device needs their current state. */
+  lostRecords: RecordReference[];
+}
+
+function toRejectedOp(id: string, error: unknown): RejectedOp {
+  if (error instanceof OpRejection) return { id, code: error.code, message: error.message };
+  if (error instanceof InvalidPayloadError)
+    return { id, code: 'invalid_op', message: error.message };
+  throw error;
+}
+
+function parseOps(rawOps: { id: string }[]): { ops: SyncOp[]; rejectedOps: RejectedOp[] } {
+  const ops: SyncOp[] = [];
+  const rejectedOps: RejectedOp[] = [];
+  for (const rawOp of rawOps) {
+    const result = syncOpSchema.safeParse(rawOp);
+    if (result.success) {
+      ops.push(result.data);
+    } else {
+      const descriptions = result.error.issues.map(
+        ({ path, message }) => `${path.join('.')}: ${message}`,
+      );
+      rejectedOps.push({ id: rawOp.id, code: 'invalid_op', message: descriptions.join('; ') });
+    }
+  }
+  return { ops, rejectedOps };
+}
+
+export async function pushOps(
+  transaction: AccountTransaction,
+  rawOps: { id: string }[],
+): Promise<PushResult> {
+  const { ops, rejectedOps } = parseOps(rawOps);
+  const batch = new RecordBatch(transaction);
+  await batch.load(ops.map(op => ({ entity: op.entity, id: op.entityId })));
+
+  const lostRecords: RecordReference[] = [];
+  const deletedClientIds: string[] = [];
+  const rejectedCreateKeys = new Set<string>();
+  for (const op of ops) {
+    const key = getRecordKey(op.entity, op.entityId);
+    const storedRecord = batch.find({ entity: op.entity, id: op.entityId });
+    try {
+      assertOpAllowed(op, storedRecord !== undefined);
+      // Otherwise an edit could pass as a create and replace the rejected fields with defaults.
+      if (op.op === 'upsert' && rejectedCreateKeys.has(key)) {
+        throw new OpRejection('create_rejected', `The op that creates ${key} was rejected`);
+      }
+      const { record, hasLostField } = mergeOp(storedRecord, op);
+      if (hasLostField) lostRecords.push(record);
+      if (record === storedRecord) continue;
+      batch.replace(record);
+      if (record.entity === 'client' && record.deleted) deletedClientIds.push(record.id);
+    } catch (error) {
+      rejectedOps.push(toRejectedOp(op.id, error));
+      if (!storedRecord) rejectedCreateKeys.add(key);
+    }
+  }
+
+  await applyClientDeletions(batch, deletedClientIds);
+  await batch.save();
+  return { rejectedOps, lostRecords };
+}
