@@ -1,0 +1,4 @@
+import { exitWithError } from './exitWithError';
+import { startSeededServer } from './server/startSeededServer';
+
+startSeededServer().catch(exitWithError);
