@@ -7,6 +7,8 @@ import type { App } from '../../server/src/http/App';
 import { createSmtpMailer } from '../../server/src/mail/mailer';
 import { createDiskMediaStore } from '../../server/src/media/diskMediaStore';
 import { registerDevRoutes } from './dev.routes';
+import { fakeIdentityClients } from './fakeIdentityClients';
+import { createFakeStoreClients } from './fakeStoreClients';
 import { startInbox, type Inbox } from './inbox';
 
 export interface DevServerOptions {
@@ -41,6 +43,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     publicUrl: url,
     mediaStore: createDiskMediaStore(options.mediaDirectory),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Foilio <hello@foilio.test>'),
+    identityClients: fakeIdentityClients,
+    storeClients: createFakeStoreClients(clock),
     ...options.overrides,
   };
 

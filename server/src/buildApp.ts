@@ -8,6 +8,7 @@ import {
 import { registerAccountRoutes } from './account/account.routes';
 import { registerAuthRoutes } from './auth/auth.routes';
 import { requireSession } from './auth/sessions';
+import { registerBillingRoutes } from './billing/billing.routes';
 import type { ServerDependencies } from './dependencies';
 import type { App } from './http/App';
 import { handleError } from './http/handleError';
@@ -37,6 +38,7 @@ export function buildApp(
     api.register(async (authenticated: App) => {
       requireSession(authenticated, dependencies.pool);
       registerAccountRoutes(authenticated, dependencies);
+      registerBillingRoutes(authenticated, dependencies);
       registerSyncRoutes(authenticated, dependencies);
       await registerMediaUploadRoutes(authenticated, dependencies);
     });

@@ -1,4 +1,6 @@
 import type { Pool } from 'pg';
+import type { StoreClients } from './billing/storeClient';
+import type { IdentityClients } from './identity/identityClient';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/mediaStore';
 
@@ -11,6 +13,8 @@ export interface ServerDependencies {
   pool: Pool;
   mediaStore: MediaStore;
   mailer: Mailer;
+  identityClients: IdentityClients;
+  storeClients: StoreClients;
   clock: Clock;
   /** The origin that visitors use, without a trailing slash. */
   publicUrl: string;

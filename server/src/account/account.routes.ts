@@ -10,7 +10,7 @@ export function registerAccountRoutes(app: App, dependencies: ServerDependencies
   }));
 
   app.delete('/account', async (request, reply) => {
-    await deleteAccount(dependencies, request.stylistId);
+    await deleteAccount(dependencies, request.log, request.stylistId);
     return reply.status(204).send();
   });
 }

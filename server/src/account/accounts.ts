@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ServerDependencies } from '../dependencies';
+import type { Queryable } from '../database/pool';
+import type { Clock } from '../dependencies';
 
 export interface Account {
   stylistId: string;
@@ -8,7 +9,7 @@ export interface Account {
 }
 
 export async function findOrCreateAccount(
-  { pool, clock }: ServerDependencies,
+  { pool, clock }: { pool: Queryable; clock: Clock },
   email: string | null,
 ): Promise<Account> {
   // The no-op update makes RETURNING yield the existing row.

@@ -1,7 +1,12 @@
-import { codeRequestSchema, verifyRequestSchema } from '@foilio/domain/api/account';
+import {
+  codeRequestSchema,
+  socialSignInRequestSchema,
+  verifyRequestSchema,
+} from '@foilio/domain/api/account';
 import { findOrCreateAccount } from '../account/accounts';
 import type { ServerDependencies } from '../dependencies';
 import type { App } from '../http/App';
+import { authenticateIdentity } from '../identity/authenticateIdentity';
 import { createSession, deleteSession } from './sessions';
 import { consumeSignInCode, sendSignInCode } from './signInCodes';
 
@@ -16,6 +21,10 @@ export function registerAuthRoutes(app: App, dependencies: ServerDependencies): 
     await consumeSignInCode(dependencies, email, code);
     return createSession(dependencies, await findOrCreateAccount(dependencies, email));
   });
+
+  app.post('/auth/social', { schema: { body: socialSignInRequestSchema } }, async request =>
+    createSession(dependencies, await authenticateIdentity(dependencies, request.body)),
+  );
 
   app.delete('/auth/session', async (request, reply) => {
     await deleteSession(dependencies.pool, request);

@@ -11,3 +11,8 @@ export class HttpError extends Error {
     super(message);
   }
 }
+
+/** Reports the failure of an external service. `cause` is logged and not sent. */
+export function createUnavailableError(code: string, message: string, cause?: unknown): HttpError {
+  return Object.assign(new HttpError(503, code, message), { cause });
+}
