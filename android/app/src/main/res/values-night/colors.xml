@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand_accent">#DFC176</color>
+</resources>
