@@ -1,0 +1,48 @@
+import { html, type SafeHtml } from '@foilio/domain/html';
+import { renderIcon } from './icons';
+
+export interface FieldState {
+  error: string | undefined;
+  /** True for the first invalid field, which the browser then scrolls to and announces. */
+  hasFocus: boolean;
+}
+
+interface TextField extends FieldState {
+  name: string;
+  label: string;
+  value: string;
+  hint?: string;
+  attributes: SafeHtml;
+}
+
+export function renderFieldError(id: string, error: string): SafeHtml {
+  return html`<p class="error row" id="${id}">${renderIcon('alert')}${error}</p>`;
+}
+
+function renderControlAttributes({ name, error, hint, hasFocus, attributes }: TextField): SafeHtml {
+  return html`class="input" id="${name}" name="${name}" aria-invalid="${String(Boolean(error))}"
+  ${(error ?? hint) && html`aria-describedby="${name}-note"`} ${hasFocus && 'autofocus'}
+  ${attributes}`;
+}
+
+function renderField({ name, label, error, hint }: TextField, control: SafeHtml): SafeHtml {
+  const hintElement = hint && html`<p class="hint muted" id="${name}-note">${hint}</p>`;
+  return html`<div>
+    <label class="label" for="${name}">${label}</label>
+    ${control} ${error ? renderFieldError(`${name}-note`, error) : hintElement}
+  </div>`;
+}
+
+export function renderInputField(field: TextField): SafeHtml {
+  return renderField(
+    field,
+    html`<input ${renderControlAttributes(field)} value="${field.value}" />`,
+  );
+}
+
+export function renderTextAreaField(field: TextField): SafeHtml {
+  return renderField(
+    field,
+    html`<textarea ${renderControlAttributes(field)}>${field.value}</textarea>`,
+  );
+}

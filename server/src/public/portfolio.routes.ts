@@ -1,0 +1,111 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import type { ServerDependencies } from '../dependencies';
+import type { App } from '../http/App';
+import { handleParamsSchema, optionalQueryTextSchema } from './http/requestSchemas';
+import {
+  encodeContent,
+  redirectToCurrentHandle,
+  sendContent,
+  sendEncodedContent,
+  type Content,
+  type EncodedContent,
+} from './http/responses';
+import { renderPostNotFoundPage } from './pages/errorPage';
+import { renderGalleryPage } from './pages/galleryPage';
+import { renderPortfolioPage } from './pages/portfolioPage';
+import { renderPostPage } from './pages/postPage';
+import type { ProfileCache } from './profile/profileCache';
+import { profileResponseSchema, toProfileResponse } from './profile/profileResponse';
+import { findById, type PublicProfile } from './profile/publicProfile';
+import type { ViewCounter } from './views/viewCounter';
+
+const MAX_CACHE_SIZE_BYTES = 32 * 1024 * 1024;
+const CRAWLER_PATTERN = /[Bb]ot\b|[Cc]rawler|[Ss]pider|facebookexternalhit|^WhatsApp/;
+
+const postParamsSchema = handleParamsSchema.extend({ postId: z.string() });
+const galleryQuerySchema = z.object({ tag: optionalQueryTextSchema });
+
+/** Link previews and search engines are not visitors. */
+function isVisitorView({ method, headers }: FastifyRequest): boolean {
+  return method === 'GET' && !CRAWLER_PATTERN.test(headers['user-agent'] ?? '');
+}
+
+export function registerPortfolioRoutes(
+  app: App,
+  { publicUrl }: ServerDependencies,
+  { getProfile }: ProfileCache,
+  viewCounter: ViewCounter,
+): void {
+  const contentCache = new LRUCache<string, EncodedContent>({
+    maxSize: MAX_CACHE_SIZE_BYTES,
+    sizeCalculation: content => content.plainBody.length + content.gzipBody.length,
+  });
+
+  /** `render` must depend only on `profile` and `pageKey`. */
+  function sendCached(
+    reply: FastifyReply,
+    profile: PublicProfile,
+    pageKey: string,
+    render: () => Content,
+  ): FastifyReply {
+    const cacheKey = `${profile.stylistId}:${profile.syncVersion}:${pageKey}`;
+    let content = contentCache.get(cacheKey);
+    if (!content) {
+      content = encodeContent(render());
+      contentCache.set(cacheKey, content);
+    }
+    return sendEncodedContent(reply, content);
+  }
+
+  app.get('/@:handle', { schema: { params: handleParamsSchema } }, async (request, reply) => {
+    const profile = await getProfile(request.params.handle);
+    if (profile.handle !== request.params.handle)
+      return redirectToCurrentHandle(reply, profile.handle);
+    if (isVisitorView(request)) viewCounter.countView(profile.stylistId);
+    return sendCached(reply, profile, 'portfolio', () => renderPortfolioPage(profile, publicUrl));
+  });
+
+  app.get(
+    '/@:handle/posts',
+    { schema: { params: handleParamsSchema, querystring: galleryQuerySchema } },
+    async ({ params, query }, reply) => {
+      const profile = await getProfile(params.handle);
+      if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+      const tag = profile.posts.flatMap(post => post.tags).find(postTag => postTag === query.tag);
+      return sendCached(reply, profile, `gallery:${tag ?? ''}`, () =>
+        renderGalleryPage(profile, tag, publicUrl),
+      );
+    },
+  );
+
+  app.get(
+    '/@:handle/posts/:postId',
+    { schema: { params: postParamsSchema } },
+    async (request, reply) => {
+      const profile = await getProfile(request.params.handle);
+      if (profile.handle !== request.params.handle)
+        return redirectToCurrentHandle(reply, profile.handle);
+      const post = findById(profile.posts, request.params.postId);
+      if (!post) return sendContent(reply, renderPostNotFoundPage(profile), 404);
+      if (isVisitorView(request)) viewCounter.countView(profile.stylistId, post.id);
+      return sendCached(reply, profile, `post:${post.id}`, () =>
+        renderPostPage(profile, post, publicUrl),
+      );
+    },
+  );
+
+  app.get(
+    '/public/:handle',
+    { schema: { params: handleParamsSchema, response: { 200: profileResponseSchema } } },
+    async ({ params }, reply) => {
+      const profile = await getProfile(params.handle);
+      if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+      return sendCached(reply, profile, 'json', () => ({
+        body: JSON.stringify(toProfileResponse(profile, publicUrl)),
+        headers: { 'content-type': 'application/json; charset=utf-8' },
+      }));
+    },
+  );
+}
