@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { startJobs } from '../../server/src/jobs/startJobs';
 import { createDevAccount } from '../seed/createDevAccount';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database';
@@ -29,5 +30,7 @@ export async function startSeededServer(): Promise<DevServer> {
   console.log(`Inbox        ${server.url}/dev/inbox.json (sign-in codes arrive here)`);
   for (const { email, description } of TEST_LOGINS)
     console.log(`Test login   ${email} (${description})`);
-  return server;
+
+  const stopJobs = startJobs(server.dependencies, server.app.log);
+  return { ...server, close: () => stopJobs().then(server.close) };
 }

@@ -12,6 +12,7 @@ import { registerBillingRoutes } from './billing/billing.routes';
 import type { ServerDependencies } from './dependencies';
 import type { App } from './http/App';
 import { handleError } from './http/handleError';
+import { registerOpenApi } from './http/openApi';
 import { registerMediaDownloadRoutes } from './media/download.routes';
 import { registerMediaUploadRoutes } from './media/upload.routes';
 import { registerPublicRoutes } from './public/public.routes';
@@ -21,10 +22,14 @@ export function buildApp(
   dependencies: ServerDependencies,
   options: FastifyServerOptions = {},
 ): App {
-  const app = Fastify(options).withTypeProvider<ZodTypeProvider>();
+  const app = Fastify({
+    frameworkErrors: handleError,
+    ...options,
+  }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
+  registerOpenApi(app);
 
   app.register(async (api: App) => {
     await api.register(helmet);

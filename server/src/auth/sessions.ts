@@ -55,6 +55,9 @@ export function createAccountDeletedError(): HttpError {
 /** Authenticates every route of `app` before its body is read. */
 export function requireSession(app: App, database: Queryable): void {
   app.decorateRequest('stylistId', '');
+  app.addHook('onRoute', route => {
+    route.schema = { ...route.schema, security: [{ sessionToken: [] }] };
+  });
   app.addHook('onRequest', async request => {
     const session = await findSession(database, request);
     if (!session) throw new HttpError(401, 'unauthorized', 'Bearer token is missing or invalid');

@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_LENGTH } from '@foilio/domain/api/account';
 import { HOUR_MS, MINUTE_MS } from '@foilio/domain/time/durations';
 import { runTransaction } from '../database/pool';
 import type { ServerDependencies } from '../dependencies';
-import { HttpError } from '../http/HttpError';
+import { createUnavailableError, HttpError } from '../http/HttpError';
 import { hashSecret } from './hashSecret';
 import { createSignInCodeEmail } from './signInCodeEmail';
 
@@ -16,6 +16,7 @@ export async function sendSignInCode(
   email: string,
 ): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const codeHash = hashSecret(email + code);
   const nowMs = clock.getNowMs();
   await runTransaction(pool, async transaction => {
     await transaction.query('SELECT pg_advisory_xact_lock(hashtext($1))', [email]);
@@ -32,10 +33,20 @@ export async function sendSignInCode(
     }
     await transaction.query(
       'INSERT INTO sign_in_codes (email, code_hash, created_at) VALUES ($1, $2, $3)',
-      [email, hashSecret(email + code), new Date(nowMs)],
+      [email, codeHash, new Date(nowMs)],
     );
   });
-  await mailer.sendEmail(createSignInCodeEmail(email, code));
+
+  try {
+    await mailer.sendEmail(createSignInCodeEmail(email, code));
+  } catch (error) {
+    // An unsent code does not count toward the hourly limit, unless it was guessed at.
+    await pool.query(
+      'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2 AND attempt_count = 0',
+      [email, codeHash],
+    );
+    throw createUnavailableError('mail_unavailable', 'The sign-in email could not be sent', error);
+  }
 }
 
 function createCodeError(errorCode: string, message: string): HttpError {

@@ -5,6 +5,9 @@ const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_SIDE_PX = 2048;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 
+// libvips would otherwise keep recent images in memory and their files open.
+sharp.cache(false);
+
 export interface EncodedPhoto {
   content: Buffer;
   width: number;
@@ -19,9 +22,20 @@ function rejectInvalidImage(): never {
   throw createPhotoError(400, 'invalid_image', 'file must be a complete JPEG, PNG or WebP image');
 }
 
-/** Returns an upright JPEG. sharp drops all metadata unless asked to keep it. */
-export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
-  if (input.length === 0) rejectInvalidImage();
+let previousEncoding: Promise<unknown> = Promise.resolve();
+
+/** Encodes one photo at a time, which bounds memory and leaves the thread pool to other work. */
+function enqueueEncoding<Result>(encode: () => Promise<Result>): Promise<Result> {
+  const encoding = previousEncoding.then(encode, encode);
+  previousEncoding = encoding;
+  return encoding;
+}
+
+/**
+ * Returns an upright JPEG. sharp drops all metadata unless asked to keep it.
+ * `input` is the image's content or its file path.
+ */
+export async function encodePhoto(input: Buffer | string): Promise<EncodedPhoto> {
   const image = sharp(input, { limitInputPixels: false });
   const { format, width, height } = await image.metadata().catch(rejectInvalidImage);
   if (!SUPPORTED_FORMATS.includes(format)) rejectInvalidImage();
@@ -32,12 +46,13 @@ export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
       `file must be at most 50 megapixels; received ${width} × ${height}`,
     );
   }
-  const { data, info } = await image
-    .autoOrient()
-    .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: '#ffffff' })
-    .jpeg({ quality: 85 })
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectInvalidImage);
+  const { data, info } = await enqueueEncoding(() =>
+    image
+      .autoOrient()
+      .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: '#ffffff' })
+      .jpeg({ quality: 85 })
+      .toBuffer({ resolveWithObject: true }),
+  ).catch(rejectInvalidImage);
   return { content: data, width: info.width, height: info.height };
 }

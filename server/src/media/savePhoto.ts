@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getMediaPath } from '@foilio/domain/mediaUrl';
+import { createAccountDeletedError } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/HttpError';
 import { runAccountTransaction } from '../sync/accountTransaction';
@@ -35,5 +36,12 @@ export async function savePhoto(
       throw new HttpError(413, 'storage_full', 'An account is limited to 5 GB of photos');
   });
   await mediaStore.putObject(getOriginalKey(reference), content);
+
+  // An account deletion that ran during the write did not see this object.
+  const account = await pool.query('SELECT 1 FROM accounts WHERE stylist_id = $1', [stylistId]);
+  if (account.rowCount === 0) {
+    await mediaStore.deleteDirectory(stylistId);
+    throw createAccountDeletedError();
+  }
   return publicUrl + getMediaPath(reference);
 }
