@@ -1,0 +1,4 @@
+export type DataTransferRoutes = {
+  ClientImport: undefined;
+  DataExport: undefined;
+};

@@ -1,0 +1,7 @@
+export type WorkdayRoutes = {
+  BookingRequests: undefined;
+  Services: undefined;
+  WorkingHours: undefined;
+  TimeOffEdit: { timeOffId?: string } | undefined;
+  MessageTemplate: undefined;
+};

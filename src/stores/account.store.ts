@@ -1,0 +1,17 @@
+import type { SignInResponse } from '@foilio/domain/api/account';
+import { create } from 'zustand';
+
+/** Why the server ended a session. The data of `stylistId` is still on the phone. */
+export interface SessionEnd {
+  reason: 'expired' | 'accountDeleted';
+  stylistId: string;
+}
+
+export type AccountState =
+  | { status: 'loading' }
+  | { status: 'signedOut'; sessionEnd?: SessionEnd }
+  | { status: 'signedIn'; credentials: SignInResponse };
+
+export const useAccountStore = create<{ account: AccountState }>(() => ({
+  account: { status: 'loading' },
+}));

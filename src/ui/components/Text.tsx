@@ -1,0 +1,39 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useColor, type ColorName } from '../theme';
+import { typography } from '../tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  /** Equal-width digits, for times and money. */
+  isTabular?: boolean;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isTabular,
+  isCentered,
+  style,
+  ...props
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+      {...props}
+      style={[
+        typography[variant],
+        { color: useColor(color) },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { Button } from '../components/Button';
+import { Dialog } from './Dialog';
+
+interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationState {
+  request?: ConfirmationRequest & { resolve: (isConfirmed: boolean) => void };
+  /** Undefined while the dialog is open. */
+  isConfirmed?: boolean;
+}
+
+const useConfirmationStore = create<ConfirmationState>(() => ({}));
+
+/** Resolves after the dialog has closed. On iOS it cannot open while a sheet is open. */
+export function askConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  return new Promise(resolve =>
+    useConfirmationStore.setState({ request: { ...request, resolve } }, true),
+  );
+}
+
+function setAnswer(isConfirmed: boolean): void {
+  useConfirmationStore.setState({ isConfirmed });
+}
+
+function resolveRequest(): void {
+  const { request, isConfirmed = false } = useConfirmationStore.getState();
+  useConfirmationStore.setState({}, true);
+  request?.resolve(isConfirmed);
+}
+
+export function ConfirmationHost() {
+  const { t } = useTranslation();
+  const { request, isConfirmed } = useConfirmationStore();
+  if (!request) return null;
+  return (
+    <Dialog
+      title={request.title}
+      message={request.message}
+      isVisible={isConfirmed === undefined}
+      onClose={() => setAnswer(false)}
+      onClosed={resolveRequest}
+    >
+      <Button
+        label={request.confirmLabel}
+        variant={request.isDestructive ? 'danger' : 'primary'}
+        onPress={() => setAnswer(true)}
+      />
+      <Button
+        label={request.cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={() => setAnswer(false)}
+      />
+    </Dialog>
+  );
+}
