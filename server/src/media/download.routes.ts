@@ -35,7 +35,13 @@ export function registerMediaDownloadRoutes(
 
   app.get(
     '/media/:stylistId/:mediaId.jpg',
-    { schema: { params: paramsSchema, querystring: querySchema } },
+    {
+      schema: {
+        summary: 'Download a photo, or a WebP variant of it',
+        params: paramsSchema,
+        querystring: querySchema,
+      },
+    },
     async (request, reply) => {
       const reference = request.params;
       const { width } = request.query;

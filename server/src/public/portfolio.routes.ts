@@ -24,8 +24,17 @@ import type { ViewCounter } from './views/viewCounter';
 const MAX_CACHE_SIZE_BYTES = 32 * 1024 * 1024;
 const CRAWLER_PATTERN = /[Bb]ot\b|[Cc]rawler|[Ss]pider|facebookexternalhit|^WhatsApp/;
 
-const postParamsSchema = handleParamsSchema.extend({ postId: z.string() });
-const galleryQuerySchema = z.object({ tag: optionalQueryTextSchema });
+const portfolioSchema = { hide: true, params: handleParamsSchema };
+const gallerySchema = {
+  ...portfolioSchema,
+  querystring: z.object({ tag: optionalQueryTextSchema }),
+};
+const postSchema = { hide: true, params: handleParamsSchema.extend({ postId: z.string() }) };
+const jsonSchema = {
+  summary: 'Get a public profile',
+  params: handleParamsSchema,
+  response: { 200: profileResponseSchema },
+};
 
 /** Link previews and search engines are not visitors. */
 function isVisitorView({ method, headers }: FastifyRequest): boolean {
@@ -59,7 +68,7 @@ export function registerPortfolioRoutes(
     return sendEncodedContent(reply, content);
   }
 
-  app.get('/@:handle', { schema: { params: handleParamsSchema } }, async (request, reply) => {
+  app.get('/@:handle', { schema: portfolioSchema }, async (request, reply) => {
     const profile = await getProfile(request.params.handle);
     if (profile.handle !== request.params.handle)
       return redirectToCurrentHandle(reply, profile.handle);
@@ -67,45 +76,33 @@ export function registerPortfolioRoutes(
     return sendCached(reply, profile, 'portfolio', () => renderPortfolioPage(profile, publicUrl));
   });
 
-  app.get(
-    '/@:handle/posts',
-    { schema: { params: handleParamsSchema, querystring: galleryQuerySchema } },
-    async ({ params, query }, reply) => {
-      const profile = await getProfile(params.handle);
-      if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
-      const tag = profile.posts.flatMap(post => post.tags).find(postTag => postTag === query.tag);
-      return sendCached(reply, profile, `gallery:${tag ?? ''}`, () =>
-        renderGalleryPage(profile, tag, publicUrl),
-      );
-    },
-  );
+  app.get('/@:handle/posts', { schema: gallerySchema }, async ({ params, query }, reply) => {
+    const profile = await getProfile(params.handle);
+    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+    const tag = profile.posts.flatMap(post => post.tags).find(postTag => postTag === query.tag);
+    return sendCached(reply, profile, `gallery:${tag ?? ''}`, () =>
+      renderGalleryPage(profile, tag, publicUrl),
+    );
+  });
 
-  app.get(
-    '/@:handle/posts/:postId',
-    { schema: { params: postParamsSchema } },
-    async (request, reply) => {
-      const profile = await getProfile(request.params.handle);
-      if (profile.handle !== request.params.handle)
-        return redirectToCurrentHandle(reply, profile.handle);
-      const post = findById(profile.posts, request.params.postId);
-      if (!post) return sendContent(reply, renderPostNotFoundPage(profile), 404);
-      if (isVisitorView(request)) viewCounter.countView(profile.stylistId, post.id);
-      return sendCached(reply, profile, `post:${post.id}`, () =>
-        renderPostPage(profile, post, publicUrl),
-      );
-    },
-  );
+  app.get('/@:handle/posts/:postId', { schema: postSchema }, async (request, reply) => {
+    const profile = await getProfile(request.params.handle);
+    if (profile.handle !== request.params.handle)
+      return redirectToCurrentHandle(reply, profile.handle);
+    const post = findById(profile.posts, request.params.postId);
+    if (!post) return sendContent(reply, renderPostNotFoundPage(profile), 404);
+    if (isVisitorView(request)) viewCounter.countView(profile.stylistId, post.id);
+    return sendCached(reply, profile, `post:${post.id}`, () =>
+      renderPostPage(profile, post, publicUrl),
+    );
+  });
 
-  app.get(
-    '/public/:handle',
-    { schema: { params: handleParamsSchema, response: { 200: profileResponseSchema } } },
-    async ({ params }, reply) => {
-      const profile = await getProfile(params.handle);
-      if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
-      return sendCached(reply, profile, 'json', () => ({
-        body: JSON.stringify(toProfileResponse(profile, publicUrl)),
-        headers: { 'content-type': 'application/json; charset=utf-8' },
-      }));
-    },
-  );
+  app.get('/public/:handle', { schema: jsonSchema }, async ({ params }, reply) => {
+    const profile = await getProfile(params.handle);
+    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+    return sendCached(reply, profile, 'json', () => ({
+      body: JSON.stringify(toProfileResponse(profile, publicUrl)),
+      headers: { 'content-type': 'application/json; charset=utf-8' },
+    }));
+  });
 }

@@ -36,7 +36,7 @@ export const FONT_STYLES = FONTS.map(
 
 export function registerFontRoutes(app: App): void {
   for (const { path, content } of FONTS) {
-    app.get(path, (_request, reply) =>
+    app.get(path, { schema: { hide: true } }, (_request, reply) =>
       reply
         .type('font/woff2')
         .header('cache-control', 'public, max-age=31536000, immutable')

@@ -65,9 +65,6 @@ export const PORTFOLIO_STYLES = css`
     gap: 10px;
     padding-top: 4px;
   }
-  .post-details h1 {
-    white-space: pre-line;
-  }
   .post-details .long-title {
     font-size: 1.25rem;
     line-height: 1.35;

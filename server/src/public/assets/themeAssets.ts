@@ -3,6 +3,7 @@ import { SafeHtml } from '@foilio/domain/html';
 import { getTheme, type Theme } from '@foilio/domain/themes';
 import { BASE_STYLES } from './baseStyles';
 import { BOOKING_STYLES } from './bookingStyles';
+import { COMPONENT_STYLES } from './componentStyles';
 import { FONT_STYLES } from './fonts';
 import { PAGE_SCRIPT } from './pageScript';
 import { PHOTO_STYLES } from './photoStyles';
@@ -14,7 +15,14 @@ interface ThemeAssets {
   contentSecurityPolicy: string;
 }
 
-const SHARED_STYLES = FONT_STYLES + BASE_STYLES + PHOTO_STYLES + PORTFOLIO_STYLES + BOOKING_STYLES;
+const SHARED_STYLES = [
+  FONT_STYLES,
+  BASE_STYLES,
+  COMPONENT_STYLES,
+  PHOTO_STYLES,
+  PORTFOLIO_STYLES,
+  BOOKING_STYLES,
+].join('');
 
 function getHashSource(text: string): string {
   return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { ServerDependencies } from '../../dependencies';
 import type { App } from '../../http/App';
 import { HttpError } from '../../http/HttpError';
-import type { BackgroundTasks } from '../http/backgroundTasks';
+import type { BackgroundRunner } from '../http/backgroundRunner';
 import { isFormSubmission } from '../http/errorHandlers';
 import { handleParamsSchema, optionalQueryTextSchema } from '../http/requestSchemas';
 import { redirectToCurrentHandle, sendContent } from '../http/responses';
@@ -22,6 +22,7 @@ import { parseSubmission, submissionSchema, type Submission } from './submission
 const MAX_SUBMISSION_BYTES = 64 * 1024;
 
 const pageSchema = {
+  hide: true,
   params: handleParamsSchema,
   querystring: z.object({ postId: optionalQueryTextSchema, serviceId: optionalQueryTextSchema }),
 };
@@ -31,7 +32,7 @@ export function registerBookingRoutes(
   app: App,
   dependencies: ServerDependencies,
   { getProfile }: ProfileCache,
-  { runTask }: BackgroundTasks,
+  runInBackground: BackgroundRunner,
 ): void {
   const { clock, publicUrl } = dependencies;
 
@@ -54,7 +55,8 @@ export function registerBookingRoutes(
   async function submitRequest(profile: PublicProfile, submission: Submission, ipAddress: string) {
     const input = parseSubmission(submission, profile, clock.getNowMs());
     const { requestId, isNew } = await saveBookingRequest(dependencies, profile, input, ipAddress);
-    if (isNew) runTask('sendRequestEmail', () => sendRequestEmail(dependencies, profile, input));
+    if (isNew)
+      runInBackground(sendRequestEmail(dependencies, profile, input), 'Request email failed');
     return requestId;
   }
 
@@ -90,6 +92,7 @@ export function registerBookingRoutes(
     {
       bodyLimit: MAX_SUBMISSION_BYTES,
       schema: {
+        summary: 'Send a booking request',
         params: handleParamsSchema,
         body: submissionSchema,
         response: { 201: submissionResponseSchema },

@@ -1,17 +1,10 @@
 import { HOUR_MS } from '@foilio/domain/time/durations';
 import { hashSecret } from '../../auth/hashSecret';
-import type { Queryable } from '../../database/pool';
 import { HttpError } from '../../http/HttpError';
 import type { AccountTransaction } from '../../sync/accountTransaction';
 
 export const MAX_REQUEST_COUNT = 10;
 export const RATE_LIMIT_WINDOW_MS = HOUR_MS;
-
-export async function deleteExpiredSubmissions(database: Queryable, nowMs: number): Promise<void> {
-  await database.query('DELETE FROM booking_submissions WHERE created_at <= $1', [
-    new Date(nowMs - RATE_LIMIT_WINDOW_MS),
-  ]);
-}
 
 /** Throws a 429 at the limit. The account's lock makes the count exact across instances. */
 export async function countSubmission(

@@ -11,7 +11,7 @@ import type { ProfileCache } from '../profile/profileCache';
 import { createCalendarFile } from './calendarFile';
 import { findRequestStatus } from './requestStatus';
 
-const schema = { params: handleParamsSchema.extend({ requestId: z.string() }) };
+const schema = { hide: true, params: handleParamsSchema.extend({ requestId: z.string() }) };
 
 export function registerStatusRoutes(
   app: App,

@@ -82,6 +82,7 @@ function createValueSchema(profile: PublicProfile, nowMs: number) {
     preferredStart: z
       .string()
       .transform((text, context) => parseStart(text, profile.timeZone, context))
+      .refine(start => instantSchema.safeParse(start).success, 'Choose an earlier year.')
       .refine(start => Date.parse(start) > nowMs, 'That time has passed. Choose a later one.'),
     service: createVisitorTextSchema(MAX_NAME_LENGTH).min(1, 'Say what you’d like done.'),
     serviceId: z

@@ -89,8 +89,12 @@ function renderUnscheduledFields(form: BookingForm): SafeHtml {
     name: 'service',
     label: 'Service',
     value: values.service,
-    attributes: html`required maxlength="${MAX_NAME_LENGTH}" list="service-names" placeholder="What
-    would you like done?"`,
+    attributes: {
+      required: true,
+      maxlength: MAX_NAME_LENGTH,
+      list: 'service-names',
+      placeholder: 'What would you like done?',
+    },
     ...getFieldState(form, 'service'),
   });
   const startField = renderInputField({
@@ -98,8 +102,11 @@ function renderUnscheduledFields(form: BookingForm): SafeHtml {
     label: 'Preferred date and time',
     value: values.preferredStart,
     hint: formatTimeZoneName(profile),
-    attributes: html`type="datetime-local" required
-    min="${toLocalDate(now, profile.timeZone)}T00:00"`,
+    attributes: {
+      type: 'datetime-local',
+      required: true,
+      min: `${toLocalDate(now, profile.timeZone)}T00:00`,
+    },
     ...getFieldState(form, 'preferredStart'),
   });
   return html`${post && renderSelectedPost(post)} ${serviceField}
@@ -116,8 +123,13 @@ function renderContactFields(form: BookingForm): SafeHtml[] {
       name: 'name',
       label: 'Your name',
       value: name,
-      attributes: html`required maxlength="${MAX_NAME_LENGTH}" autocomplete="name"
-      autocapitalize="words" data-draft`,
+      attributes: {
+        required: true,
+        maxlength: MAX_NAME_LENGTH,
+        autocomplete: 'name',
+        autocapitalize: 'words',
+        'data-draft': true,
+      },
       ...getFieldState(form, 'name'),
     }),
     renderInputField({
@@ -125,15 +137,19 @@ function renderContactFields(form: BookingForm): SafeHtml[] {
       label: 'Mobile number',
       value: phone,
       hint: `Only ${form.profile.businessName} sees it, to reply to you.`,
-      attributes: html`type="tel" required autocomplete="tel" data-draft`,
+      attributes: { type: 'tel', required: true, autocomplete: 'tel', 'data-draft': true },
       ...getFieldState(form, 'phone'),
     }),
     renderTextAreaField({
       name: 'message',
       label: 'Message (optional)',
       value: message ?? '',
-      attributes: html`rows="3" maxlength="${MAX_MESSAGE_LENGTH}" placeholder="Tell us about your
-      hair" data-draft`,
+      attributes: {
+        rows: 3,
+        maxlength: MAX_MESSAGE_LENGTH,
+        placeholder: 'Tell us about your hair',
+        'data-draft': true,
+      },
       ...getFieldState(form, 'message'),
     }),
   ];

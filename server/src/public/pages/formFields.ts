@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from '@foilio/domain/html';
+import { renderAttributes, type Attributes } from './attributes';
 import { renderIcon } from './icons';
 
 export interface FieldState {
@@ -12,17 +13,23 @@ interface TextField extends FieldState {
   label: string;
   value: string;
   hint?: string;
-  attributes: SafeHtml;
+  attributes: Attributes;
 }
 
 export function renderFieldError(id: string, error: string): SafeHtml {
   return html`<p class="error row" id="${id}">${renderIcon('alert')}${error}</p>`;
 }
 
-function renderControlAttributes({ name, error, hint, hasFocus, attributes }: TextField): SafeHtml {
-  return html`class="input" id="${name}" name="${name}" aria-invalid="${String(Boolean(error))}"
-  ${(error ?? hint) && html`aria-describedby="${name}-note"`} ${hasFocus && 'autofocus'}
-  ${attributes}`;
+function renderControlAttributes({ name, error, hint, hasFocus, attributes }: TextField) {
+  return renderAttributes({
+    class: 'input',
+    id: name,
+    name,
+    autofocus: hasFocus,
+    'aria-invalid': error && 'true',
+    'aria-describedby': (error ?? hint) && `${name}-note`,
+    ...attributes,
+  });
 }
 
 function renderField({ name, label, error, hint }: TextField, control: SafeHtml): SafeHtml {

@@ -1,6 +1,7 @@
 import { html, type SafeHtml } from '@foilio/domain/html';
 import { VARIANT_WIDTHS, type VariantWidth } from '../../media/variants';
 import type { PublicPost } from '../profile/publicProfile';
+import { renderAttributes } from './attributes';
 import { renderIcon } from './icons';
 
 // The second entry of each caps phones at two pixels per point. A third doubles the download
@@ -12,10 +13,13 @@ export function getVariantPath(mediaPath: string, width: VariantWidth): string {
   return `${mediaPath}?width=${width}`;
 }
 
-function renderSources(mediaPath: string, sizes: string): SafeHtml {
+function renderSources(mediaPath: string, sizes: string): SafeHtml[] {
   const sourceSet = VARIANT_WIDTHS.map(width => `${getVariantPath(mediaPath, width)} ${width}w`);
-  return html`sizes="${sizes}" srcset="${sourceSet.join(', ')}"
-  src="${getVariantPath(mediaPath, 400)}"`;
+  return renderAttributes({
+    sizes,
+    srcset: sourceSet.join(', '),
+    src: getVariantPath(mediaPath, 400),
+  });
 }
 
 export function getPostTitle({ caption, service }: PublicPost): string {
