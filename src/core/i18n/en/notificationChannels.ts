@@ -1,0 +1,6 @@
+/** Shown in Android's notification settings. */
+export const notificationChannels = {
+  bookingRequests: 'Booking requests',
+  reminders: 'Birthdays',
+  timers: 'Processing timers',
+} as const;
