@@ -22,11 +22,9 @@ function createNotFoundError(): HttpError {
   return new HttpError(404, 'not_found', 'Media does not exist');
 }
 
-export function registerMediaDownloadRoutes(
-  app: App,
-  { pool, mediaStore }: ServerDependencies,
-): void {
-  const loadVariant = createVariantLoader(mediaStore);
+export function registerMediaDownloadRoutes(app: App, dependencies: ServerDependencies): void {
+  const { pool, mediaStore } = dependencies;
+  const loadVariant = createVariantLoader(dependencies);
 
   async function isOwnerRequest(request: FastifyRequest, stylistId: string): Promise<boolean> {
     if (!request.headers.authorization) return false;

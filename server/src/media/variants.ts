@@ -1,6 +1,7 @@
 import type { MediaReference } from '@foilio/domain/mediaUrl';
 import sharp from 'sharp';
-import { getMediaDirectoryKey, getOriginalKey, type MediaStore } from './mediaStore';
+import type { ServerDependencies } from '../dependencies';
+import { getMediaDirectoryKey, getOriginalKey } from './mediaStore';
 
 /** A fixed list bounds the work and storage that requests can cause for one photo. */
 export const VARIANT_WIDTHS = [200, 400, 720, 1200] as const;
@@ -9,7 +10,7 @@ export type VariantWidth = (typeof VARIANT_WIDTHS)[number];
 const WEBP_QUALITY = 72;
 
 /** Returns a function that reads a WebP variant, and encodes and stores it on first use. */
-export function createVariantLoader(mediaStore: MediaStore) {
+export function createVariantLoader({ pool, mediaStore }: ServerDependencies) {
   const pendingLoadByKey = new Map<string, Promise<Buffer | null>>();
 
   async function readOrEncode(key: string, reference: MediaReference, width: VariantWidth) {
@@ -22,7 +23,15 @@ export function createVariantLoader(mediaStore: MediaStore) {
       .webp({ quality: WEBP_QUALITY })
       .toBuffer();
     await mediaStore.putObject(key, variant);
-    return variant;
+
+    // A deletion that ran during the encoding did not see this object.
+    const { rowCount } = await pool.query('SELECT 1 FROM media WHERE stylist_id = $1 AND id = $2', [
+      reference.stylistId,
+      reference.mediaId,
+    ]);
+    if (rowCount !== 0) return variant;
+    await mediaStore.deleteDirectory(getMediaDirectoryKey(reference));
+    return null;
   }
 
   return function loadVariant(reference: MediaReference, width: VariantWidth) {

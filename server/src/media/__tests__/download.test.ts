@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createPublicAccount, type PublicAccount } from '../../../../test/support/publicAccount';
 import {
@@ -17,6 +18,8 @@ afterAll(() => server.close());
 beforeEach(async () => {
   account = await createPublicAccount(server);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const getStatusCode = async (url: string, headers = {}) =>
   (await server.app.inject({ url, headers })).statusCode;
@@ -125,6 +128,18 @@ describe('content', () => {
     await Promise.all([getStatusCode(url), getStatusCode(url), getStatusCode(url)]);
     await getStatusCode(url);
     expect(putObject).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps no variant of an account that is deleted during the encoding', async () => {
+    const { afterUrl } = await account.createPost();
+    const { mediaStore } = server.dependencies;
+    const { putObject } = mediaStore;
+    jest.spyOn(mediaStore, 'putObject').mockImplementationOnce(async (key, content) => {
+      await server.app.inject({ method: 'DELETE', url: '/account', headers: account.headers });
+      await putObject(key, content);
+    });
+    expect(await getStatusCode(`${afterUrl}?width=400`)).toBe(404);
+    expect(await readdir(`${server.mediaDirectory}/${account.stylist.id}`)).toEqual([]);
   });
 
   it('rejects a width that is not in the list', async () => {

@@ -86,8 +86,12 @@ export const PORTFOLIO_STYLES = css`
     display: block;
     border-radius: 14px;
   }
-  .grid .photo {
+  .grid-photo {
+    aspect-ratio: 4 / 5;
     margin-bottom: 8px;
+    content-visibility: auto;
+  }
+  .grid .photo {
     border-radius: 14px;
   }
   .grid strong {

@@ -65,7 +65,7 @@ export function renderPage({ profile, title, linkPreview, hasHero, body }: Page)
         <title>${title}</title>
         ${linkPreview ? renderLinkPreview(title, linkPreview) : html`<meta name="robots" content="noindex" />`}
         <link rel="icon" href="${getFaviconUrl(profile)}" />
-        ${PRELOADED_FONT_PATHS.map(path => html`<link rel="preload" href="${path}" as="font" type="font/woff2" crossorigin />`)}
+        ${PRELOADED_FONT_PATHS.map(path => html`<link rel="preload" href="${path}" as="font" type="font/woff2" fetchpriority="low" crossorigin />`)}
         ${elements}
       </head>
       <body>

@@ -27,7 +27,9 @@ export function getPostTitle({ caption, service }: PublicPost): string {
 }
 
 export function renderGridPhoto({ afterPath }: PublicPost): SafeHtml {
-  return html`<img class="photo" alt="" loading="lazy" ${renderSources(afterPath, GRID_SIZES)} />`;
+  return html`<div class="grid-photo">
+    <img class="photo" alt="" loading="lazy" ${renderSources(afterPath, GRID_SIZES)} />
+  </div>`;
 }
 
 export function renderThumbnail({ afterPath }: PublicPost): SafeHtml {
