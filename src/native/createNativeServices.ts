@@ -61,7 +61,10 @@ export function createNativeServices(
     components: {
       Image: DeviceImage,
       DateTimePicker: Platform.OS === 'ios' ? DateTimePickerSheet : DateTimePickerDialog,
-      PdfView,
+      // Metro inlines the require into the getter, so react-native-pdf loads on first use.
+      get PdfView() {
+        return PdfView;
+      },
     },
     createUuid: () => randomUUID(),
     getLocaleSettings,
