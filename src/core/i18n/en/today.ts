@@ -1,1 +1,3 @@
-export const today = {} as const;
+import { messages } from './today/messages';
+
+export const today = { messages } as const;
