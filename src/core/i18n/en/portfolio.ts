@@ -1,1 +1,5 @@
-export const portfolio = {} as const;
+import { portfolioPhotos } from './portfolioPhotos';
+
+export const portfolio = {
+  ...portfolioPhotos,
+} as const;

@@ -1,0 +1,40 @@
+export const portfolioPhotos = {
+  photo: {
+    before: 'Before',
+    after: 'After',
+    beforeTitle: 'Before photo',
+    afterTitle: 'After photo',
+    onAnotherPhone: 'This photo is on the phone that took it',
+    needsConnection: 'Connect to load this photo',
+    preparing: 'Getting your photo ready…',
+    unreadable: 'That photo couldn’t be opened. Try another one.',
+    cameraUnavailable: 'This device has no camera. Choose a photo from your library instead.',
+    camera: {
+      action: 'Take photo',
+      deniedTitle: 'Foilio can’t use your camera.',
+      deniedMessage: 'Allow the camera in Settings to photograph your work.',
+    },
+    library: {
+      action: 'Choose from library',
+      deniedTitle: 'Foilio can’t open your photos.',
+      deniedMessage: 'Allow photos in Settings. Foilio only sees the ones you choose.',
+    },
+  },
+  crop: {
+    hint: 'Pinch to zoom, drag to move',
+    confirm: 'Use photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    moveLeft: 'Move photo left',
+    moveRight: 'Move photo right',
+    moveUp: 'Move photo up',
+    moveDown: 'Move photo down',
+  },
+  logo: {
+    title: 'Your logo',
+    add: 'Add logo',
+    change: 'Change logo',
+    remove: 'Remove logo',
+    hint: 'Shown on your public page and on the images you share.',
+  },
+} as const;
