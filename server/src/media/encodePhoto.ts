@@ -51,7 +51,8 @@ export async function encodePhoto(input: Buffer | string): Promise<EncodedPhoto>
       .autoOrient()
       .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#ffffff' })
-      .jpeg({ quality: 85 })
+      // Optimized Huffman tables save 5% of the file but buffer the whole image in memory.
+      .jpeg({ quality: 85, optimiseCoding: false })
       .toBuffer({ resolveWithObject: true }),
   ).catch(rejectInvalidImage);
   return { content: data, width: info.width, height: info.height };
