@@ -1,7 +1,15 @@
+import type { LocalDate } from '@foilio/domain/time/localDate';
+
 export type WorkdayRoutes = {
   BookingRequests: undefined;
   Services: undefined;
+  ServiceEdit: { serviceId?: string } | undefined;
+  StarterServices: undefined;
   WorkingHours: undefined;
-  TimeOffEdit: { timeOffId?: string } | undefined;
+  /** 0 is Sunday. */
+  WorkingDayEdit: { weekday: number };
+  /** `date` is the first day of new time off. */
+  TimeOffEdit: { timeOffId?: string; date?: LocalDate } | undefined;
   MessageTemplate: undefined;
+  Reminders: undefined;
 };

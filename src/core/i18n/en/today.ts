@@ -1,3 +1,4 @@
 import { messages } from './today/messages';
+import { services, timing } from './today/services';
 
-export const today = { messages } as const;
+export const today = { messages, services, timing } as const;
