@@ -1,4 +1,4 @@
-import { findDevelopmentSources } from '../findDevelopmentSources';
+import { findDevelopmentSources } from '../../scripts/findDevelopmentSources';
 
 test('finds sources under dev/ and test/', () => {
   const sourcePaths = ['/app/index.js', '/app/dev/phone.ts', 'test/support/fakes.ts'];
