@@ -8,7 +8,6 @@ import { findFreePort } from '../../dev/server/findFreePort';
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 
 export type ProductionBuild = Awaited<ReturnType<typeof buildProductionServer>>;
-export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
 
 /** Builds into a new directory below server/dist, from which Node resolves the server's packages. */
 export async function buildProductionServer() {

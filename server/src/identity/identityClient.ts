@@ -1,7 +1,7 @@
 import type { SocialSignInRequest } from '@foilio/domain/api/account';
 import { HttpError } from '../http/HttpError';
 
-export type AppleSignInRequest = Extract<SocialSignInRequest, { provider: 'apple' }>;
+type AppleSignInRequest = Extract<SocialSignInRequest, { provider: 'apple' }>;
 
 export interface VerifiedIdentity {
   subject: string;
