@@ -1,11 +1,31 @@
+/** Marks a client's activity columns as stale whenever one of their rows in `table` changes. */
+function createActivityTriggers(table: 'visit' | 'appointment'): string[] {
+  const invalidate = 'UPDATE client SET isActivityStale = 1 WHERE NOT isActivityStale';
+  return [
+    `CREATE TRIGGER ${table}InsertInvalidatesClient AFTER INSERT ON ${table}
+    BEGIN ${invalidate} AND id = new.clientId; END`,
+    `CREATE TRIGGER ${table}UpdateInvalidatesClient AFTER UPDATE ON ${table}
+    BEGIN ${invalidate} AND id IN (old.clientId, new.clientId); END`,
+    `CREATE TRIGGER ${table}DeleteInvalidatesClient AFTER DELETE ON ${table}
+    BEGIN ${invalidate} AND id = old.clientId; END`,
+  ];
+}
+
 export const clientBookStatements = [
+  // The columns from isActivityStale on are a cache that refreshClientActivity fills.
   `CREATE TABLE client (
     id TEXT PRIMARY KEY, name TEXT NOT NULL, phone TEXT, email TEXT,
     birthDay INTEGER, birthMonth INTEGER, birthYear INTEGER,
     allergyTags TEXT NOT NULL, allergyNotes TEXT NOT NULL, needsAllergyReview INTEGER NOT NULL,
     referredByClientId TEXT, notes TEXT NOT NULL, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
-    searchName TEXT NOT NULL
+    searchName TEXT NOT NULL,
+    isActivityStale INTEGER NOT NULL DEFAULT 1, lastVisitAt TEXT, lastService TEXT,
+    medianGapDays REAL, rebookDueAt TEXT, lastBookedStart TEXT
   )`,
+  'CREATE INDEX clientByStaleActivity ON client (isActivityStale) WHERE isActivityStale',
+  'CREATE INDEX clientByLastVisit ON client (lastVisitAt DESC, searchName, phone)',
+  `CREATE INDEX clientByRebookDue ON client (rebookDueAt, lastBookedStart, searchName, phone)
+    WHERE rebookDueAt IS NOT NULL`,
   'CREATE INDEX clientByName ON client (searchName, phone)',
   'CREATE INDEX clientByPhone ON client (phone)',
   'CREATE INDEX clientByBirthday ON client (birthMonth, birthDay) WHERE birthMonth IS NOT NULL',
@@ -28,4 +48,13 @@ export const clientBookStatements = [
   )`,
   'CREATE INDEX visitByClient ON visit (clientId, date)',
   'CREATE INDEX visitByDate ON visit (date, productCostCents, priceChargedCents, service)',
+  ...createActivityTriggers('visit'),
+  ...createActivityTriggers('appointment'),
+  // A client without a median gap uses the rebook interval of their last service.
+  ...['Insert', 'Update', 'Delete'].map(
+    event => `CREATE TRIGGER service${event}InvalidatesClients AFTER ${event} ON service BEGIN
+      UPDATE client SET isActivityStale = 1
+      WHERE lastVisitAt IS NOT NULL AND medianGapDays IS NULL AND NOT isActivityStale;
+    END`,
+  ),
 ];

@@ -1,0 +1,51 @@
+import { formatPhone } from '@foilio/domain/phone';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useStylist } from '../../core/session/useStylist';
+import { Badge } from '../../ui/components/Badge';
+import { ListRow } from '../../ui/components/ListRow';
+import { hasAllergy } from './allergies';
+import { AllergyBadge } from './AllergyBadge';
+import { ClientAvatar } from './ClientAvatar';
+import type { ClientListItem } from './clientList.repository';
+import { useFormatVisitDate } from './useFormatVisitDate';
+
+interface ClientListProps extends Omit<FlashListProps<ClientListItem>, 'renderItem'> {
+  onPressClient: (client: ClientListItem) => void;
+}
+
+export function ClientList({ onPressClient, ...listProps }: ClientListProps) {
+  const { t } = useTranslation();
+  const { country } = useStylist();
+  const formatVisitDate = useFormatVisitDate();
+
+  function describeClient({ lastVisitAt, lastService, phone }: ClientListItem): string {
+    if (!lastVisitAt) return phone ? formatPhone(phone, country) : t('clients.list.noVisits');
+    return `${lastService || t('clients.visits.untitled')} · ${formatVisitDate(lastVisitAt)}`;
+  }
+
+  function renderBadge(client: ClientListItem) {
+    if (hasAllergy(client) || client.needsAllergyReview) return <AllergyBadge client={client} />;
+    return client.isRebookDue && <Badge tone="warning" label={t('clients.list.rebookDue')} />;
+  }
+
+  return (
+    <FlashList
+      keyExtractor={client => client.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={2}
+      {...listProps}
+      renderItem={({ item: client }) => (
+        <ListRow
+          title={client.name}
+          subtitle={describeClient(client)}
+          leading={<ClientAvatar client={client} />}
+          trailing={renderBadge(client)}
+          onPress={() => onPressClient(client)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { nameSchema } from '@foilio/domain/entities/fields';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createPhoneInputSchema } from '../../core/forms/inputSchemas';
+import { useZodForm } from '../../core/forms/useZodForm';
+import { useWriteMutation } from '../../core/query/useWriteMutation';
+import { useStylist } from '../../core/session/useStylist';
+import { Banner } from '../../ui/components/Banner';
+import { Button } from '../../ui/components/Button';
+import { TextButton } from '../../ui/components/TextButton';
+import { FormTextField } from '../../ui/forms/FormTextField';
+import { PhoneMatchNotice } from './PhoneMatchNotice';
+
+interface QuickClientFormProps {
+  /** Prefills the phone when it has digits, and otherwise the name. */
+  searchText: string;
+  onChoose: (clientId: string) => void;
+  onCancel: () => void;
+}
+
+/** Adds a client by name and phone, inside the client picker. */
+export function QuickClientForm({ searchText, onChoose, onCancel }: QuickClientFormProps) {
+  const { t } = useTranslation();
+  const { country } = useStylist();
+  const { control, handleSubmit, watch } = useZodForm(
+    z.object({ name: nameSchema, phone: createPhoneInputSchema(country) }),
+    /\d/.test(searchText) ? { name: '', phone: searchText } : { name: searchText, phone: '' },
+  );
+  const creation = useWriteMutation((writer, fields: { name: string; phone: string | null }) =>
+    writer.create('client', fields),
+  );
+  const submitForm = handleSubmit(fields =>
+    creation.mutate(fields, { onSuccess: client => onChoose(client.id) }),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('clients.form.name')}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('clients.form.phone')}
+        keyboardType="phone-pad"
+      />
+      <PhoneMatchNotice phoneText={watch('phone')} onPressClient={onChoose} />
+      {/* The sheet covers the toast that reports a failed write. */}
+      {creation.isError && (
+        <Banner tone="danger" icon="alert-circle" message={t('common.errors.generic')} />
+      )}
+      <Button
+        label={t('clients.picker.addClient')}
+        isDisabled={creation.isPending || creation.isSuccess}
+        onPress={submitForm}
+      />
+      <TextButton label={t('clients.picker.backToSearch')} onPress={onCancel} />
+    </>
+  );
+}
