@@ -61,7 +61,9 @@ function ClientSearch({ onChoose, canClear, canAddClient, excludedClientId }: Cl
             {canClear && (
               <ListRow
                 title={t('clients.picker.noClient')}
-                leading={<IconCircle icon="account-off-outline" tone="neutral" size={AVATAR_SIZE} />}
+                leading={
+                  <IconCircle icon="account-off-outline" tone="neutral" size={AVATAR_SIZE} />
+                }
                 onPress={() => onChoose(null)}
               />
             )}

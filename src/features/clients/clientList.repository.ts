@@ -89,7 +89,10 @@ export async function listRebookDueClients(
   const query: ClientListQuery = { view: 'rebookDue', searchText: '', todayRange };
   const clients = await listClients(database, query, { limit, offset: 0 });
   const { sql, parameters } = createRebookDueCondition(todayRange);
-  return { clients, totalCount: await countRecords(database, 'client', `WHERE ${sql}`, parameters) };
+  return {
+    clients,
+    totalCount: await countRecords(database, 'client', `WHERE ${sql}`, parameters),
+  };
 }
 
 export async function hasAnyClient(database: SqlExecutor): Promise<boolean> {
