@@ -42,10 +42,9 @@ export const formulas = {
   },
   timer: {
     start: 'Start timer',
-    running: 'Timer running',
     processing: 'Processing',
     finished: 'Time’s up',
-    endsAt: '{{title}} · until {{time}}',
+    caption: '{{name}} · {{title}} · until {{time}}',
     extend: '+5 min',
     extendLabel: 'Add 5 minutes for {{name}}',
     stop: 'Stop timer for {{name}}',

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/components/Banner';
+import { Button } from '../../ui/components/Button';
+import { PermissionExplainer } from '../../ui/components/PermissionExplainer';
+import { useNotificationAccess } from '../notifications/useNotificationAccess';
+
+/** Renders nothing once notifications are allowed. */
+export function NotificationPermissionExplainer() {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useNotificationAccess();
+  if (permission === undefined || permission === 'granted') return null;
+
+  const content = {
+    icon: 'bell-off-outline',
+    title: t('clients.birthdays.permissionTitle'),
+    message: t('clients.birthdays.permissionMessage'),
+  } as const;
+  if (permission === 'denied') return <PermissionExplainer {...content} />;
+  // iOS has no notification settings for an app until it has shown the prompt once.
+  return (
+    <Banner tone="accent" {...content}>
+      <Button
+        label={t('clients.birthdays.allowNotifications')}
+        variant="secondary"
+        isSmall
+        onPress={requestPermission}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/components/Banner';
+import { Button } from '../../ui/components/Button';
+import { PermissionExplainer } from '../../ui/components/PermissionExplainer';
+import { useNotificationAccess } from '../notifications/useNotificationAccess';
+
+/** Asks for whichever permission a timer lacks to alert on time. */
+export function TimerAlertNotice() {
+  const { t } = useTranslation();
+  const { permission, canScheduleExactly, requestExactAlarms } = useNotificationAccess();
+
+  if (permission === 'denied') {
+    return (
+      <PermissionExplainer
+        icon="bell-off-outline"
+        title={t('clients.formulas.timer.noPermissionTitle')}
+        message={t('clients.formulas.timer.noPermissionMessage')}
+      />
+    );
+  }
+  if (canScheduleExactly !== false) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="alarm"
+      title={t('clients.formulas.timer.inexactTitle')}
+      message={t('clients.formulas.timer.inexactMessage')}
+    >
+      <Button
+        label={t('clients.formulas.timer.allowExactAlarms')}
+        variant="secondary"
+        isSmall
+        onPress={requestExactAlarms}
+      />
+    </Banner>
+  );
+}
