@@ -1,1 +1,4 @@
-export const appointments = {} as const;
+export const appointments = {
+  unknownClient: 'Client',
+  status: { booked: 'Booked', completed: 'Completed', cancelled: 'Cancelled', noShow: 'No-show' },
+} as const;
