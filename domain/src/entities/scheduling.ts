@@ -39,6 +39,8 @@ export const appointmentSchema = z.strictObject({
   confirmationSentAt: instantSchema.nullable().default(null),
   confirmedStart: instantSchema.nullable().default(null),
   bookingRequestId: optionalIdSchema,
+  /** Shared by the appointments of one repeating booking. */
+  seriesId: optionalIdSchema,
   createdAt: instantSchema,
 });
 

@@ -3,7 +3,8 @@ export const schedulingStatements = [
     id TEXT PRIMARY KEY, clientId TEXT NOT NULL, service TEXT NOT NULL, serviceId TEXT,
     start TEXT NOT NULL, durationMin INTEGER NOT NULL, processingOffsetMin INTEGER,
     processingDurationMin INTEGER, note TEXT NOT NULL, status TEXT NOT NULL, confirmationSentAt TEXT,
-    confirmedStart TEXT, bookingRequestId TEXT, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL
+    confirmedStart TEXT, bookingRequestId TEXT, seriesId TEXT,
+    createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL
   )`,
   'CREATE INDEX appointmentByStart ON appointment (start)',
   'CREATE INDEX appointmentByClient ON appointment (clientId, start)',
