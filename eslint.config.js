@@ -69,7 +69,7 @@ module.exports = typescriptEslint.config(
     files: ['App.tsx', 'src/**', 'domain/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', '__DEV__'],
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'fetch', '__DEV__'],
       'no-restricted-properties': [
         'error',
         ...[

@@ -10,7 +10,7 @@ module.exports = {
       // Domain rules, repositories, the sync engine and the server: everything without React Native.
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{domain,server,src,dev,test}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{domain,server,src,dev,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/native/'],
       transform: { '\\.m?[jt]sx?$': '@swc/jest' },
       transformIgnorePatterns: [`/node_modules/(?!(${NODE_PACKAGES_TO_TRANSFORM})/)`],

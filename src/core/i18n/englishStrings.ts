@@ -5,6 +5,7 @@ import { clients } from './en/clients';
 import { common } from './en/common';
 import { dataExport } from './en/dataExport';
 import { money } from './en/money';
+import { notificationChannels } from './en/notificationChannels';
 import { portfolio } from './en/portfolio';
 import { sync } from './en/sync';
 import { today } from './en/today';
@@ -17,6 +18,7 @@ export const englishStrings = {
   common,
   dataExport,
   money,
+  notificationChannels,
   portfolio,
   sync,
   today,
