@@ -1,5 +1,6 @@
 import { useBirthdayReminders } from '../features/birthdays/useBirthdayReminders';
 import { useBookingRequestNotifications } from '../features/bookingRequests/useBookingRequestNotifications';
+import { usePurchaseUpdates } from '../features/plan/usePurchaseUpdates';
 import { useSyncScheduler } from '../features/sync/useSyncScheduler';
 import { useUploadQueue } from '../features/uploads/useUploadQueue';
 
@@ -9,5 +10,6 @@ export function AccountTasks() {
   useUploadQueue();
   useBirthdayReminders();
   useBookingRequestNotifications();
+  usePurchaseUpdates();
   return null;
 }

@@ -7,10 +7,15 @@ export interface SessionEnd {
   stylistId: string;
 }
 
-export type AccountState =
+type AccountState =
   | { status: 'loading' }
-  | { status: 'signedOut'; sessionEnd?: SessionEnd }
-  | { status: 'signedIn'; credentials: SignInResponse };
+  | { status: 'signedOut'; sessionEnd: SessionEnd | null }
+  | {
+      status: 'signedIn';
+      credentials: SignInResponse;
+      /** False when the credentials were restored at launch. */
+      isNewSignIn: boolean;
+    };
 
 export const useAccountStore = create<{ account: AccountState }>(() => ({
   account: { status: 'loading' },

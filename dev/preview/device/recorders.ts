@@ -36,8 +36,9 @@ export const recordingServices: Pick<
     getCapability: async () => (settingsStore.getState().hasBiometrics ? 'face' : 'none'),
     async authenticate(promptMessage) {
       output.biometricPrompts.push(promptMessage);
+      if (!settingsStore.getState().acceptsBiometrics) return 'cancelled';
       await showSystemScreen('inactive');
-      return settingsStore.getState().acceptsBiometrics ? 'success' : 'cancelled';
+      return 'success';
     },
     setAppSwitcherHidden: async () => {},
   },

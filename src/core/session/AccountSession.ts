@@ -67,6 +67,7 @@ export async function openAccountSession(
   const listeners = new Set<(change: DatabaseChange) => void>();
   const syncMutex = new Mutex();
   const abortController = new AbortController();
+  let closing: Promise<void> | undefined;
 
   function emitChange(change: DatabaseChange): void {
     if (change.tables.length > 0) listeners.forEach(listener => listener(change));
@@ -117,7 +118,8 @@ export async function openAccountSession(
     async close() {
       listeners.clear();
       abortController.abort();
-      await syncMutex.runExclusive(() => database.close());
+      closing ??= syncMutex.runExclusive(() => database.close());
+      await closing;
     },
   };
 }

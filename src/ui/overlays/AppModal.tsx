@@ -42,7 +42,7 @@ export function AppModal({ isVisible, onClose, onClosed, children }: AppModalPro
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       visible={isVisible}
-      onRequestClose={onClose}
+      onRequestClose={() => !cover && onClose()}
       onDismiss={onClosed}
     >
       <GestureHandlerRootView style={styles.root}>

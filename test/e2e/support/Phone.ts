@@ -87,6 +87,15 @@ export class Phone {
     return this.page.evaluate(() => window.foilioPreview.output);
   }
 
+  /** The paths of every database and photo on the phone. */
+  listStoredFiles(): Promise<string[]> {
+    return this.page.evaluate(async () => {
+      const stores = await Promise.all((await caches.keys()).map(name => caches.open(name)));
+      const requests = await Promise.all(stores.map(store => store.keys()));
+      return requests.flat().map(({ url }) => new URL(url).pathname);
+    });
+  }
+
   /** Waits for the app to share a file, and returns the latest one. */
   async readSharedFile(): Promise<{ fileName: string; content: Buffer }> {
     await expect.poll(async () => (await this.getOutput()).sharedFiles.length).toBeGreaterThan(0);

@@ -1,0 +1,34 @@
+import type { SelectOption } from '../../ui/forms/SelectField';
+// Hermes lacks Intl.DisplayNames and Intl.supportedValuesOf, so the lists are bundled. Names are
+// from Unicode CLDR, and zones from the IANA time zone database.
+import regions from './regions.data.json';
+
+type NamesByCode = Record<string, string>;
+
+/** The phone's own value can be missing from a bundled list. */
+function listEntries(names: NamesByCode, selectedCode: string): [code: string, name: string][] {
+  return Object.entries(selectedCode in names ? names : { [selectedCode]: selectedCode, ...names });
+}
+
+export function listCountryOptions(selectedCountry: string): SelectOption<string>[] {
+  return listEntries(regions.countries, selectedCountry).map(([value, label]) => ({
+    value,
+    label,
+  }));
+}
+
+export function listCurrencyOptions(selectedCurrency: string): SelectOption<string>[] {
+  return listEntries(regions.currencies, selectedCurrency).map(([value, label]) => ({
+    value,
+    label,
+    description: value,
+  }));
+}
+
+export function listTimeZoneOptions(selectedTimeZone: string): SelectOption<string>[] {
+  return listEntries(regions.timeZones, selectedTimeZone).map(([value, description]) => ({
+    value,
+    label: value.slice(value.lastIndexOf('/') + 1).replaceAll('_', ' '),
+    description,
+  }));
+}
