@@ -7,7 +7,9 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** The preview runs on another port, so its requests are cross-origin. A phone's are not. */
 function allowPreviewOrigin(app: App): void {
-  app.addHook('onRequest', async (request, reply) => {
+  app.options('/*', (_request, reply) => reply.status(204).send());
+  // onSend also runs for a request that an earlier hook refused with a 401.
+  app.addHook('onSend', async (request, reply) => {
     const { origin } = request.headers;
     if (!origin || !LOOPBACK_ORIGIN_PATTERN.test(origin)) return;
     reply.headers({
@@ -16,7 +18,6 @@ function allowPreviewOrigin(app: App): void {
       'access-control-allow-methods': 'GET, POST, PUT, DELETE',
       'access-control-max-age': '600',
     });
-    if (request.method === 'OPTIONS') await reply.status(204).send();
   });
 }
 

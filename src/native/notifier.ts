@@ -14,7 +14,7 @@ import type {
   PermissionStatus,
 } from '../core/device/communication.types';
 import type { KeyValueStorage } from '../core/device/storage.types';
-import { notificationChannels } from '../core/i18n/en/notificationChannels';
+import { i18n } from '../core/i18n/i18n';
 import { observeNotificationPresses } from './notificationPresses';
 
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
@@ -42,7 +42,7 @@ function createChannel({ target, isExact }: NotificationContent): Promise<string
   const id = isExact ? 'timers' : nonTimerId;
   return notifee.createChannel({
     id,
-    name: notificationChannels[id],
+    name: i18n.t(`notificationChannels.${id}`),
     importance: id === 'reminders' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
     sound: 'default',
   });

@@ -29,7 +29,7 @@ test('sign-in and setup', async ({ phone, capture }) => {
   await phone.getField('Rent amount').fill('600');
   await capture('setup-rent');
   await phone.tap(/^Time zone/);
-  await phone.page.getByRole('searchbox').fill('central');
+  await phone.page.getByRole('searchbox').fill('time');
   await capture('setup-time-zone');
 });
 

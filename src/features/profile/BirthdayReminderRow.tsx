@@ -1,9 +1,11 @@
 import { formatLocalTime, toLocalTime } from '@foilio/domain/time/localTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStylist } from '../../core/session/useStylist';
+import { Chip } from '../../ui/components/Chip';
 import { MenuRow } from '../../ui/components/MenuRow';
-import { ChoiceField } from '../../ui/forms/ChoiceField';
+import { Field } from '../../ui/forms/Field';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { NotificationPermissionExplainer } from '../birthdays/NotificationPermissionExplainer';
 import { useUpdateStylist } from './useUpdateStylist';
@@ -16,6 +18,10 @@ export function BirthdayReminderRow() {
   const title = t('account.settings.birthdayReminder');
   const formatHour = (hour: number) => formatLocalTime(toLocalTime(hour * 60), uses24HourClock);
 
+  function chooseHour(hour: number): void {
+    updateStylist.mutate({ birthdayReminderHour: hour }, { onSuccess: () => setIsOpen(false) });
+  }
+
   return (
     <>
       <MenuRow
@@ -26,21 +32,26 @@ export function BirthdayReminderRow() {
       />
       <Sheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <NotificationPermissionExplainer />
-        <ChoiceField
-          label={t('account.settings.birthdayReminderHour')}
-          options={Array.from({ length: 24 }, (_, hour) => ({
-            value: hour,
-            label: formatHour(hour),
-          }))}
-          value={birthdayReminderHour}
-          onChange={hour =>
-            updateStylist.mutate(
-              { birthdayReminderHour: hour },
-              { onSuccess: () => setIsOpen(false) },
-            )
-          }
-        />
+        <Field label={t('account.settings.birthdayReminderHour')}>
+          <View role="radiogroup" style={styles.grid}>
+            {Array.from({ length: 24 }, (_, hour) => (
+              <View key={hour} style={styles.cell}>
+                <Chip
+                  role="radio"
+                  label={formatHour(hour)}
+                  isSelected={hour === birthdayReminderHour}
+                  onPress={() => chooseHour(hour)}
+                />
+              </View>
+            ))}
+          </View>
+        </Field>
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  cell: { width: '33.33%', paddingHorizontal: 3 },
+});

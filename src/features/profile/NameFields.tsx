@@ -11,11 +11,12 @@ export function NameFields() {
   const { serverUrl } = useDevice().configuration;
   const { control, setValue, formState } = useFormContext<ProfileFormInput>();
   const [businessName, handle] = useWatch({ control, name: ['businessName', 'handle'] });
-  const savedHandle = formState.defaultValues?.handle;
+  const { defaultValues, isSubmitted } = formState;
+  const savedHandle = defaultValues?.handle;
 
   function followName(name: string): void {
     if (savedHandle || handle !== suggestHandle(businessName)) return;
-    setValue('handle', suggestHandle(name), { shouldValidate: formState.isSubmitted });
+    setValue('handle', suggestHandle(name), { shouldValidate: isSubmitted });
   }
 
   const linkHint = t('account.profile.handleHint', {
@@ -44,7 +45,7 @@ export function NameFields() {
         autoCorrect={false}
         onChangeText={text =>
           setValue('handle', text.toLowerCase().replaceAll(' ', '-'), {
-            shouldValidate: formState.isSubmitted,
+            shouldValidate: isSubmitted,
           })
         }
       />

@@ -1,4 +1,4 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { SelectField } from '../../ui/forms/SelectField';
@@ -14,10 +14,11 @@ const OPTION_LISTS = {
 function RegionSelectField({ name, hint }: { name: keyof typeof OPTION_LISTS; hint?: string }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController<ProfileFormInput, typeof name>({ name });
+  const country = useWatch<ProfileFormInput, 'country'>({ name: 'country' });
   return (
     <SelectField
       label={t(`account.profile.${name}`)}
-      options={OPTION_LISTS[name](field.value)}
+      options={OPTION_LISTS[name](field.value, country)}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

@@ -25,8 +25,18 @@ export function listCurrencyOptions(selectedCurrency: string): SelectOption<stri
   }));
 }
 
-export function listTimeZoneOptions(selectedTimeZone: string): SelectOption<string>[] {
-  return listEntries(regions.timeZones, selectedTimeZone).map(([value, description]) => ({
+/** The zones of `country` come first. */
+export function listTimeZoneOptions(
+  selectedTimeZone: string,
+  country: string,
+): SelectOption<string>[] {
+  const zonesByCountry: Record<string, NamesByCode> = regions.timeZonesByCountry;
+  const zones: NamesByCode = Object.assign(
+    {},
+    zonesByCountry[country],
+    ...Object.values(zonesByCountry),
+  );
+  return listEntries(zones, selectedTimeZone).map(([value, description]) => ({
     value,
     label: value.slice(value.lastIndexOf('/') + 1).replaceAll('_', ' '),
     description,

@@ -36,7 +36,7 @@ export const plan = {
     statement: { title: 'Annual statement', detail: 'PDF and spreadsheet for your accountant' },
   },
   price: '{{price}} a month',
-  renewal: 'Renews every month until you cancel in your store account.',
+  renewal: 'Renews monthly until you cancel in the store.',
   start: 'Start Pro',
   restore: 'Restore purchase',
   manage: 'Manage subscription',

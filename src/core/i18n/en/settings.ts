@@ -26,12 +26,12 @@ export const settings = {
   birthdayReminderHour: 'On a client’s birthday, remind me at',
   lock: {
     label: 'Lock Foilio',
-    description: 'Asks for your face or fingerprint when you open it, and after a minute away.',
+    description: 'At launch, and after a minute away',
     unavailable: 'Set up face or fingerprint unlock on this phone first.',
     prompt: 'Turn on the lock',
   },
   export: 'Export your data',
-  exportDetail: 'Everything in one ZIP, free on every plan',
+  exportDetail: 'One ZIP file, free on every plan',
   signedInAs: 'Signed in as {{email}}',
   signOut: {
     label: 'Sign out',
