@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { EntityName, Payload } from '@foilio/domain/entities/entities';
 import { toInstant } from '@foilio/domain/time/instant';
 import type { DevAccountOptions } from '../../dev/seed/createDevAccount';
+import * as photoUpload from './photoUpload';
 import { createUpsertOp, type TestServer } from './testServer';
 
 export type PublicAccount = Awaited<ReturnType<typeof createPublicAccount>>;
@@ -43,13 +44,13 @@ export async function createPublicAccount(server: TestServer, options?: DevAccou
   }
 
   async function uploadPhoto(content?: Buffer): Promise<string> {
-    const body = new FormData();
-    const photo = content ?? (await readSamplePhoto('espresso-bob-after'));
-    body.set('file', new Blob([new Uint8Array(photo)]), 'photo.jpg');
-    const { headers } = account;
-    const response = await fetch(`${server.url}/media`, { method: 'POST', headers, body });
-    if (!response.ok) throw new Error(`POST /media returned ${response.status}`);
-    return ((await response.json()) as { url: string }).url;
+    const { status, url } = await photoUpload.uploadPhoto(
+      server.url,
+      account.token,
+      content ?? (await readSamplePhoto('espresso-bob-after')),
+    );
+    if (status !== 200) throw new Error(`POST /media returned ${status}`);
+    return url;
   }
 
   async function createPost(payload: Payload = {}) {

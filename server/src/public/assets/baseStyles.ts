@@ -119,6 +119,7 @@ export const BASE_STYLES = css`
     white-space: nowrap;
   }
   .overline {
+    font-family: inherit;
     color: var(--accent-text);
     font-size: 0.75rem;
     font-weight: 600;

@@ -96,6 +96,7 @@ export const COMPONENT_STYLES = css`
     font-size: 1rem;
   }
   .message {
+    text-wrap: balance;
     display: grid;
     justify-items: center;
     gap: 10px;

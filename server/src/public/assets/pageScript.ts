@@ -18,8 +18,18 @@ function setUpSlider(slider) {
   };
   input.addEventListener('input', showPosition);
   slider.addEventListener('click', event => event.target !== input && moveToPointer(event));
-  slider.addEventListener('pointerdown', event => slider.setPointerCapture(event.pointerId));
-  slider.addEventListener('pointermove', event => event.buttons && moveToPointer(event));
+  // A drag must start sideways, so that scrolling past the photo does not move the divider.
+  let dragStart, isDragging;
+  slider.addEventListener('pointerdown', event => {
+    slider.setPointerCapture(event.pointerId);
+    dragStart = event;
+    isDragging = false;
+  });
+  slider.addEventListener('pointermove', event => {
+    if (!slider.hasPointerCapture(event.pointerId)) return;
+    isDragging ||= Math.abs(event.x - dragStart.x) > Math.abs(event.y - dragStart.y);
+    if (isDragging) moveToPointer(event);
+  });
   showPosition();
 }
 

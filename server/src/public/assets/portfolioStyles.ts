@@ -17,6 +17,12 @@ export const PORTFOLIO_STYLES = css`
     margin-bottom: 8px;
     font-size: 36px;
   }
+  .hero h1 {
+    text-wrap: balance;
+  }
+  .hero .long-name {
+    font-size: clamp(1.5rem, 5vw, 2.25rem);
+  }
   .hero p {
     white-space: pre-line;
   }
@@ -50,6 +56,9 @@ export const PORTFOLIO_STYLES = css`
   .feature-details .grow {
     flex-basis: 7rem;
   }
+  .feature-details .grow:has(.long-title) {
+    flex-basis: 100%;
+  }
   .feature-title {
     display: -webkit-box;
     overflow: hidden;
@@ -57,6 +66,7 @@ export const PORTFOLIO_STYLES = css`
     -webkit-line-clamp: 3;
     font-size: 1.25rem;
   }
+  .post-details .button,
   .feature-details .overline,
   .feature-details .chips {
     display: none;
@@ -201,6 +211,10 @@ export const PORTFOLIO_STYLES = css`
     .feature-details .overline {
       display: block;
     }
+    main:has(.post-details) .action-bar {
+      display: none;
+    }
+    .post-details .button,
     .feature-details .chips {
       display: flex;
     }

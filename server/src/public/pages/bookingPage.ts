@@ -6,7 +6,7 @@ import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { MAX_REQUEST_COUNT } from '../booking/rateLimit';
 import { MAX_MESSAGE_LENGTH, type FieldErrors, type Submission } from '../booking/submission';
 import type { Content } from '../http/responses';
-import { getServiceListPath, getSubmissionPath } from '../paths';
+import { getPortfolioPath, getServiceListPath, getSubmissionPath } from '../paths';
 import type { PublicPost, PublicProfile, PublicService } from '../profile/publicProfile';
 import {
   formatServiceSummary,
@@ -174,7 +174,8 @@ function renderFullyBooked(form: BookingForm, service: PublicService): SafeHtml 
   const message = renderMessage({
     icon: 'calendar',
     heading: html`<h2>Fully booked for now</h2>`,
-    text: `This service has no open times in the next ${BOOKING_HORIZON_DAYS} days. Check back soon, since times do open up.`,
+    text: `This service has no open times in the next ${BOOKING_HORIZON_DAYS} days. Check back soon for cancellations.`,
+    action: { label: 'See the portfolio', path: getPortfolioPath(form.profile.handle) },
   });
   return html`<div class="container narrow stack">
     ${renderSelectedService(form, service)} ${message}

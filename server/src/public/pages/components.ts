@@ -32,7 +32,8 @@ export function formatServiceSummary(
 ): string {
   const duration = formatDuration(service.durationMin);
   if (service.priceCents === null) return duration;
-  return `${duration} · ${service.priceCents === 0 ? 'free' : `from ${formatters.formatPrice(service.priceCents)}`}`;
+  if (service.priceCents === 0) return `${duration} · free`;
+  return `${duration} · from\u00a0${formatters.formatPrice(service.priceCents)}`;
 }
 
 /** For example `Central Time`. */

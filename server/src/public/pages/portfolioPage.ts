@@ -22,6 +22,7 @@ import {
 
 // Keeps the services within reach. The gallery page lists every post.
 const MAX_GRID_POST_COUNT = 12;
+const MAX_LARGE_NAME_LENGTH = 28;
 
 export const NO_POSTS_MESSAGE = renderMessage({
   icon: 'scissors',
@@ -33,7 +34,9 @@ function renderHero(profile: PublicProfile): SafeHtml {
   return html`<header class="hero ${profile.posts.length > 0 && 'overlapped'}">
     <div class="container">
       ${renderAvatar(profile)}
-      <h1>${profile.businessName}</h1>
+      <h1 class="${profile.businessName.length > MAX_LARGE_NAME_LENGTH && 'long-name'}">
+        ${profile.businessName}
+      </h1>
       ${profile.bio && html`<p class="bio">${profile.bio}</p>`}
       ${profile.location && html`<div class="location row">${renderIcon('location')}${profile.location}</div>`}
     </div>

@@ -37,7 +37,7 @@ export function renderPostGrid(profile: PublicProfile, posts: PublicPost[]): Saf
         <a href="${getPostPath(profile.handle, post.id)}">
           ${renderGridPhoto(post)}
           <strong class="truncate">${getPostTitle(post)}</strong>
-          ${post.service && html`<span class="muted truncate">${formatServiceSummary(profile, post.service)}</span>`}
+          ${post.service && html`<span class="muted">${formatServiceSummary(profile, post.service)}</span>`}
         </a>
       </li>`,
   );

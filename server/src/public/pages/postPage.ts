@@ -2,7 +2,13 @@ import { html } from '@foilio/domain/html';
 import type { Content } from '../http/responses';
 import { getPostPath } from '../paths';
 import type { PublicPost, PublicProfile } from '../profile/publicProfile';
-import { CREDIT, formatServiceSummary, renderActionBar, renderTopBar } from './components';
+import {
+  CREDIT,
+  formatServiceSummary,
+  renderActionBar,
+  renderButtonLink,
+  renderTopBar,
+} from './components';
 import { renderPage } from './layout';
 import { getPostTitle, renderFeaturePhoto } from './photos';
 import {
@@ -31,6 +37,7 @@ export function renderPostPage(
 ): Content {
   const title = getPostTitle(post);
   const { service } = post;
+  const bookingLink = getPostBookingLink(profile, post);
   return renderPage({
     profile,
     title: `${title} · ${profile.businessName}`,
@@ -53,12 +60,12 @@ export function renderPostPage(
                   <p class="muted">${formatServiceSummary(profile, service)}</p>
                 </div>`
               }
-              ${renderPostTags(profile, post)}
+              ${renderPostTags(profile, post)} ${renderButtonLink(bookingLink)}
             </div>
           </div>
         </article>
         ${renderMorePosts(profile, listRelatedPosts(profile, post))} ${CREDIT}
-        ${renderActionBar(profile, getPostBookingLink(profile, post))}
+        ${renderActionBar(profile, bookingLink)}
       </main>`,
   });
 }
