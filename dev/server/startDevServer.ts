@@ -20,6 +20,7 @@ export interface DevServerOptions {
   /** Replaces some of the default dependencies. */
   overrides?: Partial<ServerDependencies>;
   fastifyOptions?: FastifyServerOptions;
+  registerRoutes?: (app: App) => void;
 }
 
 export interface DevServer {
@@ -50,6 +51,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const app = buildApp(dependencies, { forceCloseConnections: true, ...options.fastifyOptions });
   registerDevRoutes(app, dependencies, inbox);
+  options.registerRoutes?.(app);
   await app.listen({ port, host });
 
   async function close(): Promise<void> {

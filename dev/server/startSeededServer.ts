@@ -3,14 +3,18 @@ import { startJobs } from '../../server/src/jobs/startJobs';
 import { createDevAccount } from '../seed/createDevAccount';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database';
+import { createDevClock } from './devClock';
 import { startDevServer, type DevServer } from './startDevServer';
 
 /** Starts the dev server on the database at `DATABASE_URL`, and creates missing test logins. */
 export async function startSeededServer(): Promise<DevServer> {
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  const clock = createDevClock();
   const server = await startDevServer({
     databaseUrl,
+    clock,
+    registerRoutes: clock.registerRoute,
     mediaDirectory: path.join(__dirname, '../../.data/media'),
     port: Number(process.env.PORT ?? 3000),
     host: process.env.HOST,

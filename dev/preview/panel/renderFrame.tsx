@@ -1,5 +1,6 @@
 import { useEffect, useReducer, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
+import { SERVER_URL } from '../serverUrl';
 import { DeviceControls } from './DeviceControls';
 import { DeviceOutput } from './DeviceOutput';
 import { InboxSection } from './InboxSection';
@@ -16,6 +17,13 @@ function FramePage() {
   }, []);
   const appWindow = frameRef.current?.contentWindow;
   const controls = appWindow?.foilioPreview;
+  const offsetMs = controls?.getSettings().clockOffsetMs;
+
+  // The public page offers open times by the server's clock, so that clock follows the phone's.
+  useEffect(() => {
+    if (offsetMs !== undefined)
+      void fetch(`${SERVER_URL}/dev/clock?offsetMs=${offsetMs}`, { method: 'PUT' });
+  }, [offsetMs]);
 
   return (
     <div className="frame-page">
