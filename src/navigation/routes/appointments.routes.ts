@@ -1,15 +1,22 @@
 import type { Instant } from '@foilio/domain/time/instant';
+import type { LocalDate } from '@foilio/domain/time/localDate';
+
+export interface AppointmentEditParams {
+  appointmentId?: string;
+  clientId?: string;
+  start?: Instant;
+  /** Without `start`, the form opens on the first available slot of this date. */
+  date?: LocalDate;
+  durationMin?: number;
+  /** Prefills the last service of `clientId`. */
+  isRebook?: boolean;
+  /** With `isRebook`, the appointment to prefill from instead of the last one. */
+  sourceAppointmentId?: string;
+  /** Accepts that request. */
+  bookingRequestId?: string;
+}
 
 export type AppointmentRoutes = {
   AppointmentDetail: { appointmentId: string };
-  /** `bookingRequestId` accepts that request. `isRebook` prefills the client's last service. */
-  AppointmentEdit:
-    | {
-        appointmentId?: string;
-        clientId?: string;
-        start?: Instant;
-        isRebook?: boolean;
-        bookingRequestId?: string;
-      }
-    | undefined;
+  AppointmentEdit: AppointmentEditParams | undefined;
 };

@@ -1,0 +1,94 @@
+import { formatShortDate, formatWeekdayDate } from '@foilio/domain/formatters';
+import {
+  addWeeks,
+  getMaxOccurrenceCount,
+  type Recurrence,
+} from '@foilio/domain/scheduling/recurrence';
+import type { LocalDate } from '@foilio/domain/time/localDate';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../core/session/useNow';
+import { Banner } from '../../../ui/components/Banner';
+import { Text } from '../../../ui/components/Text';
+import { StepperField } from '../../../ui/forms/StepperField';
+import { SwitchRow } from '../../../ui/forms/SwitchRow';
+import { getClientName } from '../getClientName';
+import type { SkippedRepeat } from '../series.repository';
+
+const DEFAULT_RECURRENCE: Recurrence = { intervalWeeks: 4, occurrenceCount: 6 };
+const MAX_INTERVAL_WEEKS = 26;
+
+interface RepeatFieldsProps {
+  firstDate: LocalDate;
+  recurrence: Recurrence | null;
+  skipped: readonly SkippedRepeat[];
+  onChange: (recurrence: Recurrence | null) => void;
+}
+
+function SkippedDates({ skipped }: Pick<RepeatFieldsProps, 'skipped'>) {
+  const { t } = useTranslation();
+  if (skipped.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="calendar-remove-outline"
+      title={t('appointments.repeat.skippedTitle', { count: skipped.length })}
+      message={t('appointments.repeat.skippedMessage')}
+    >
+      {skipped.map(({ date, conflict }) => (
+        <Text key={date} variant="caption" color="warning">
+          {t(conflict ? 'appointments.repeat.taken' : 'appointments.repeat.clockChange', {
+            date: formatWeekdayDate(date),
+            name: conflict ? getClientName(conflict) : '',
+          })}
+        </Text>
+      ))}
+    </Banner>
+  );
+}
+
+export function RepeatFields({ firstDate, recurrence, skipped, onChange }: RepeatFieldsProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const toggle = (
+    <SwitchRow
+      label={t('appointments.repeat.label')}
+      description={t('appointments.repeat.description')}
+      value={recurrence !== null}
+      onChange={isOn => onChange(isOn ? DEFAULT_RECURRENCE : null)}
+    />
+  );
+  if (!recurrence) return <>{toggle}</>;
+
+  const { intervalWeeks, occurrenceCount } = recurrence;
+  const lastDate = addWeeks(firstDate, intervalWeeks * (occurrenceCount - 1));
+  return (
+    <>
+      {toggle}
+      <StepperField
+        label={t('appointments.repeat.interval')}
+        value={intervalWeeks}
+        min={1}
+        max={MAX_INTERVAL_WEEKS}
+        step={1}
+        valueText={t('appointments.repeat.every', { count: intervalWeeks })}
+        onChange={weekCount =>
+          onChange({
+            intervalWeeks: weekCount,
+            occurrenceCount: Math.min(occurrenceCount, getMaxOccurrenceCount(weekCount)),
+          })
+        }
+      />
+      <StepperField
+        label={t('appointments.repeat.occurrences')}
+        value={occurrenceCount}
+        min={2}
+        max={getMaxOccurrenceCount(intervalWeeks)}
+        step={1}
+        valueText={t('appointments.appointmentCount', { count: occurrenceCount })}
+        detailText={t('appointments.repeat.until', { date: formatShortDate(lastDate, today) })}
+        onChange={count => onChange({ intervalWeeks, occurrenceCount: count })}
+      />
+      <SkippedDates skipped={skipped} />
+    </>
+  );
+}

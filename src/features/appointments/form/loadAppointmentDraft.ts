@@ -1,0 +1,156 @@
+import type { Appointment, BookingRequest } from '@foilio/domain/entities/scheduling';
+import type { ServiceTiming } from '@foilio/domain/scheduling/conflicts';
+import {
+  addWeeks,
+  getRebookOptions,
+  type RebookOptions,
+} from '@foilio/domain/scheduling/recurrence';
+import { normalizeForSearch } from '@foilio/domain/text';
+import type { Instant } from '@foilio/domain/time/instant';
+import { addDays, type LocalDate } from '@foilio/domain/time/localDate';
+import {
+  getStartOfDay,
+  toLocalDate,
+  toLocalDateTime,
+  type LocalDateTime,
+} from '@foilio/domain/time/timeZone';
+import type { SqlExecutor } from '../../../core/database/Database';
+import { findRecord } from '../../../core/database/readRecords';
+import type { AppointmentEditParams } from '../../../navigation/routes/appointments.routes';
+import { findClientsByPhone, type ClientSummary } from '../../clients/clientSummary';
+import { listServices } from '../../services/services.repository';
+import { findNextSlots, type ScheduleSettings } from '../availability.repository';
+import { getServiceValues, type AppointmentFormValues } from './appointmentFormSchema';
+import { findRebookSource, toRebookSource } from './rebookSource';
+
+const DEFAULT_START_TIME = '09:00';
+const DEFAULT_TIMING: ServiceTiming = {
+  durationMin: 60,
+  processingOffsetMin: null,
+  processingDurationMin: null,
+};
+const BLANK_VALUES = {
+  clientId: null,
+  service: '',
+  serviceId: null,
+  timing: DEFAULT_TIMING,
+  recurrence: null,
+  note: '',
+};
+
+/** What the form opens with. */
+export type AppointmentDraft = { values: AppointmentFormValues } & (
+  | { mode: 'create' }
+  | { mode: 'edit'; appointment: Appointment }
+  | { mode: 'rebook'; rebookOptions: RebookOptions }
+  | { mode: 'accept'; request: BookingRequest; suggestedClients: ClientSummary[] }
+);
+
+interface DraftContext {
+  database: SqlExecutor;
+  settings: ScheduleSettings;
+  now: Instant;
+}
+
+/** The first available slot on `date`, or from now on when no date is given. */
+async function findDefaultStart(
+  { database, settings, now }: DraftContext,
+  timing: ServiceTiming,
+  date?: LocalDate,
+): Promise<LocalDateTime> {
+  const { timeZone } = settings;
+  const start = date ? getStartOfDay(date, timeZone) : now;
+  const [slot = now] = await findNextSlots(database, { ...timing, start }, settings, now);
+  const local = toLocalDateTime(slot, timeZone);
+  return !date || local.date === date ? local : { date, time: DEFAULT_START_TIME };
+}
+
+async function loadCreateDraft(
+  context: DraftContext,
+  { clientId, start, date, durationMin = DEFAULT_TIMING.durationMin }: AppointmentEditParams,
+): Promise<AppointmentDraft> {
+  const timing = { ...DEFAULT_TIMING, durationMin };
+  const local = start
+    ? toLocalDateTime(start, context.settings.timeZone)
+    : await findDefaultStart(context, timing, date);
+  const values = { ...BLANK_VALUES, ...local, clientId: clientId ?? null, timing };
+  return { mode: 'create', values };
+}
+
+async function loadEditDraft(
+  { database, settings }: DraftContext,
+  appointmentId: string,
+): Promise<AppointmentDraft | null> {
+  const appointment = await findRecord(database, 'appointment', appointmentId);
+  if (!appointment) return null;
+  const values = {
+    ...BLANK_VALUES,
+    ...toRebookSource(appointment).values,
+    ...toLocalDateTime(appointment.start, settings.timeZone),
+    clientId: appointment.clientId,
+    note: appointment.note,
+  };
+  return { mode: 'edit', appointment, values };
+}
+
+async function loadRebookDraft(
+  context: DraftContext,
+  clientId: string,
+  sourceAppointmentId: string | undefined,
+): Promise<AppointmentDraft> {
+  const { database, now } = context;
+  const { timeZone } = context.settings;
+  const today = toLocalDate(now, timeZone);
+  const services = await listServices(database);
+  const sourceAppointment =
+    sourceAppointmentId && (await findRecord(database, 'appointment', sourceAppointmentId));
+  const endOfToday = getStartOfDay(addDays(today, 1), timeZone);
+  const source = sourceAppointment
+    ? toRebookSource(sourceAppointment)
+    : await findRebookSource(database, clientId, endOfToday, services);
+
+  const values = { ...BLANK_VALUES, ...source?.values, clientId };
+  const last = toLocalDateTime(source?.start ?? now, timeZone);
+  const service = services.find(({ id }) => id === values.serviceId);
+  const rebookOptions = getRebookOptions(last.date, today, service?.rebookIntervalWeeks ?? null);
+  const date = addWeeks(rebookOptions.baseDate, rebookOptions.defaultWeekCount);
+  const { time } = source?.hasBookedTime
+    ? last
+    : await findDefaultStart(context, values.timing, date);
+  return { mode: 'rebook', rebookOptions, values: { ...values, date, time } };
+}
+
+async function loadAcceptDraft(
+  { database, settings }: DraftContext,
+  bookingRequestId: string,
+): Promise<AppointmentDraft | null> {
+  const request = await findRecord(database, 'bookingRequest', bookingRequestId);
+  if (!request) return null;
+  const service = request.serviceId && (await findRecord(database, 'service', request.serviceId));
+  const suggestedClients = await findClientsByPhone(database, request.phone);
+  // Families share a phone, so a client is preselected only when the name matches too.
+  const namesake = suggestedClients.find(
+    ({ name }) => normalizeForSearch(name) === normalizeForSearch(request.name),
+  );
+  const values = {
+    ...BLANK_VALUES,
+    ...(service ? getServiceValues(service) : { service: request.service }),
+    ...toLocalDateTime(request.preferredStart, settings.timeZone),
+    clientId: namesake?.id ?? null,
+    note: request.message,
+  };
+  return { mode: 'accept', request, suggestedClients, values };
+}
+
+/** Returns null when the appointment or booking request that `params` names does not exist. */
+export function loadAppointmentDraft(
+  context: DraftContext,
+  params: AppointmentEditParams,
+): Promise<AppointmentDraft | null> {
+  if (params.appointmentId) return loadEditDraft(context, params.appointmentId);
+  if (params.bookingRequestId) return loadAcceptDraft(context, params.bookingRequestId);
+  if (params.isRebook && params.clientId) {
+    return loadRebookDraft(context, params.clientId, params.sourceAppointmentId);
+  }
+  return loadCreateDraft(context, params);
+}
