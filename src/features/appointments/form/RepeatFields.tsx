@@ -8,9 +8,12 @@ import type { LocalDate } from '@foilio/domain/time/localDate';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../core/session/useNow';
 import { Banner } from '../../../ui/components/Banner';
+import { Card } from '../../../ui/components/Card';
 import { Text } from '../../../ui/components/Text';
 import { StepperField } from '../../../ui/forms/StepperField';
 import { SwitchRow } from '../../../ui/forms/SwitchRow';
+import { Column } from '../../../ui/layout/Stacks';
+import { spacing } from '../../../ui/tokens';
 import { getClientName } from '../getClientName';
 import type { SkippedRepeat } from '../series.repository';
 
@@ -46,24 +49,16 @@ function SkippedDates({ skipped }: Pick<RepeatFieldsProps, 'skipped'>) {
   );
 }
 
-export function RepeatFields({ firstDate, recurrence, skipped, onChange }: RepeatFieldsProps) {
+function RecurrenceSteppers({
+  firstDate,
+  recurrence: { intervalWeeks, occurrenceCount },
+  onChange,
+}: Pick<RepeatFieldsProps, 'firstDate' | 'onChange'> & { recurrence: Recurrence }) {
   const { t } = useTranslation();
   const today = useToday();
-  const toggle = (
-    <SwitchRow
-      label={t('appointments.repeat.label')}
-      description={t('appointments.repeat.description')}
-      value={recurrence !== null}
-      onChange={isOn => onChange(isOn ? DEFAULT_RECURRENCE : null)}
-    />
-  );
-  if (!recurrence) return <>{toggle}</>;
-
-  const { intervalWeeks, occurrenceCount } = recurrence;
   const lastDate = addWeeks(firstDate, intervalWeeks * (occurrenceCount - 1));
   return (
     <>
-      {toggle}
       <StepperField
         label={t('appointments.repeat.interval')}
         value={intervalWeeks}
@@ -88,7 +83,26 @@ export function RepeatFields({ firstDate, recurrence, skipped, onChange }: Repea
         detailText={t('appointments.repeat.until', { date: formatShortDate(lastDate, today) })}
         onChange={count => onChange({ intervalWeeks, occurrenceCount: count })}
       />
-      <SkippedDates skipped={skipped} />
     </>
+  );
+}
+
+export function RepeatFields({ firstDate, recurrence, skipped, onChange }: RepeatFieldsProps) {
+  const { t } = useTranslation();
+  return (
+    <Card variant="list">
+      <SwitchRow
+        label={t('appointments.repeat.label')}
+        description={t('appointments.repeat.description')}
+        value={recurrence !== null}
+        onChange={isOn => onChange(isOn ? DEFAULT_RECURRENCE : null)}
+      />
+      {recurrence && (
+        <Column style={{ paddingBottom: spacing.md }}>
+          <RecurrenceSteppers firstDate={firstDate} recurrence={recurrence} onChange={onChange} />
+          <SkippedDates skipped={skipped} />
+        </Column>
+      )}
+    </Card>
   );
 }

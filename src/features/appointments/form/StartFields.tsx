@@ -23,7 +23,9 @@ function StartMessage({ start, check, onChange }: Omit<StartFieldsProps, 'local'
   const { t } = useTranslation();
   const { timeZone } = useStylist();
   if (start === null) {
-    return <Banner tone="danger" icon="clock-alert-outline" message={t('appointments.skippedTime')} />;
+    return (
+      <Banner tone="danger" icon="clock-alert-outline" message={t('appointments.skippedTime')} />
+    );
   }
   if (check?.conflict) {
     return (
