@@ -1,1 +1,14 @@
-export const portfolioScreens = <></>;
+import { PortfolioMetricsScreen } from '../../screens/portfolio/PortfolioMetricsScreen';
+import { PostDetailScreen } from '../../screens/portfolio/PostDetailScreen';
+import { PostEditScreen } from '../../screens/portfolio/PostEditScreen';
+import { ShareLinkScreen } from '../../screens/portfolio/ShareLinkScreen';
+import { FORM_OPTIONS, RootStack } from '../RootStack';
+
+export const portfolioScreens = (
+  <>
+    <RootStack.Screen name="PostDetail" getComponent={() => PostDetailScreen} />
+    <RootStack.Screen name="PostEdit" getComponent={() => PostEditScreen} options={FORM_OPTIONS} />
+    <RootStack.Screen name="PortfolioMetrics" getComponent={() => PortfolioMetricsScreen} />
+    <RootStack.Screen name="ShareLink" getComponent={() => ShareLinkScreen} />
+  </>
+);

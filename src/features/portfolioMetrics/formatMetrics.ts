@@ -1,0 +1,17 @@
+import { i18n } from '../../core/i18n/i18n';
+import type { Metrics } from './portfolioMetrics.repository';
+
+/** For example `214 views · 9 requests · 7 booked`. */
+export function formatMetrics({ viewCount, requestCount, bookingCount }: Metrics): string {
+  return [
+    i18n.t('portfolio.metrics.viewCount', { count: viewCount }),
+    i18n.t('portfolio.metrics.requestCount', { count: requestCount }),
+    i18n.t('portfolio.metrics.bookingCount', { count: bookingCount }),
+  ].join(' · ');
+}
+
+/** The request count, else the view count, else null. */
+export function formatLeadingMetric({ viewCount, requestCount }: Metrics): string | null {
+  if (requestCount > 0) return i18n.t('portfolio.metrics.requestCount', { count: requestCount });
+  return viewCount > 0 ? i18n.t('portfolio.metrics.viewCount', { count: viewCount }) : null;
+}
