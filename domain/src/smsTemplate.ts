@@ -44,3 +44,15 @@ export function fillSmsTemplate(
 export function findUnknownPlaceholder(template: string): string | undefined {
   return template.match(PLACEHOLDER_PATTERN)?.find(token => !isSmsPlaceholder(token.slice(1, -1)));
 }
+
+/** Replaces the characters from `start` to `end`. `cursorIndex` is the position after the token. */
+export function insertPlaceholder(
+  template: string,
+  placeholder: SmsPlaceholder,
+  { start, end }: { start: number; end: number },
+): { template: string; cursorIndex: number } {
+  const precedingText = template.slice(0, start);
+  const separator = /[^\s(“"]$/.test(precedingText) ? ' ' : '';
+  const head = `${precedingText}${separator}{${placeholder}}`;
+  return { template: head + template.slice(end), cursorIndex: head.length };
+}

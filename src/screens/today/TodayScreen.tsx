@@ -1,8 +1,97 @@
-import { useTranslation } from 'react-i18next';
-import { TabHeader } from '../../ui/layout/Header';
-import { Screen } from '../../ui/layout/Screen';
+import { createAgenda } from '@foilio/domain/scheduling/agenda';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useNow, useToday } from '../../core/session/useNow';
+import { useAppointmentsOn } from '../../features/appointments/useAppointmentsOn';
+import { useBirthdaysOn } from '../../features/birthdays/useBirthdaysOn';
+import { usePendingRequests } from '../../features/bookingRequests/usePendingRequests';
+import { SetupChecklist } from '../../features/checklist/SetupChecklist';
+import { RunningTimerBanner } from '../../features/formulas/RunningTimerBanner';
+import { RemindersCard } from '../../features/reminders/RemindersCard';
+import { OfflineBanner } from '../../features/sync/OfflineBanner';
+import { useHasSynced } from '../../features/sync/useHasSynced';
+import {
+  AwaitingCheckoutSection,
+  ClosedSection,
+  RemainingSection,
+  TomorrowSection,
+} from '../../features/today/AgendaSections';
+import { CountTiles } from '../../features/today/CountTiles';
+import {
+  BirthdaySection,
+  PendingRequestSection,
+  RebookDueSection,
+} from '../../features/today/FollowUpSections';
+import { HeroContent } from '../../features/today/HeroContent';
+import { OverlapBanner } from '../../features/today/OverlapBanner';
+import { TodayHero } from '../../features/today/TodayHero';
+import { TodayScrollView } from '../../features/today/TodayScrollView';
+import { useContentPadding } from '../../ui/layout/Screen';
+import { Column } from '../../ui/layout/Stacks';
+import { spacing } from '../../ui/tokens';
 
 export function TodayScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.today')} />} />;
+  const now = useNow();
+  const today = useToday();
+  const hasSynced = useHasSynced();
+  const appointments = useAppointmentsOn({ firstDate: today, lastDate: today });
+  const birthdayClients = useBirthdaysOn(today) ?? [];
+  const pendingRequests = usePendingRequests();
+  const contentPadding = useContentPadding();
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  const sectionOffsets = useRef({ body: 0, birthdays: 0 });
+  useScrollToTop(scrollView);
+
+  const agenda = createAgenda(appointments ?? [], now);
+  const isLoaded = appointments !== undefined && hasSynced !== undefined;
+
+  function scrollToBirthdays(): void {
+    const { body, birthdays } = sectionOffsets.current;
+    scrollView.current?.scrollTo({ y: body + birthdays, animated: !isMotionReduced });
+  }
+
+  return (
+    <TodayScrollView ref={scrollView}>
+      <TodayHero>{isLoaded && <HeroContent agenda={agenda} hasSynced={hasSynced} />}</TodayHero>
+      <Column
+        gap="md"
+        style={[styles.body, contentPadding]}
+        onLayout={event => (sectionOffsets.current.body = event.nativeEvent.layout.y)}
+      >
+        <OfflineBanner />
+        <RunningTimerBanner />
+        <OverlapBanner />
+        {hasSynced && (
+          <CountTiles
+            requestCount={pendingRequests?.totalCount ?? 0}
+            birthdayCount={birthdayClients.length}
+            onPressBirthdays={scrollToBirthdays}
+          />
+        )}
+        <AwaitingCheckoutSection appointments={agenda.awaitingCheckout} />
+        {agenda.remaining.length > 0 && (
+          <RemainingSection
+            agenda={agenda}
+            birthdayClientIds={birthdayClients.map(client => client.id)}
+          />
+        )}
+        <SetupChecklist />
+        {isLoaded && hasSynced && agenda.remaining.length === 0 && <TomorrowSection />}
+        <RemindersCard />
+        {birthdayClients.length > 0 && (
+          <View onLayout={event => (sectionOffsets.current.birthdays = event.nativeEvent.layout.y)}>
+            <BirthdaySection clients={birthdayClients} />
+          </View>
+        )}
+        <PendingRequestSection requests={pendingRequests?.newest ?? []} />
+        <RebookDueSection />
+        <ClosedSection appointments={agenda.closed} />
+      </Column>
+    </TodayScrollView>
+  );
 }
+
+const styles = StyleSheet.create({ body: { paddingTop: spacing.md } });

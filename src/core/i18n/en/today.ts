@@ -1,4 +1,100 @@
-import { messages } from './today/messages';
+import { hours, timeOff } from './today/hours';
+import { messages, reminders } from './today/messages';
+import { requests } from './today/requests';
 import { services, timing } from './today/services';
 
-export const today = { messages, services, timing } as const;
+export const today = {
+  hours,
+  messages,
+  reminders,
+  requests,
+  services,
+  timeOff,
+  timing,
+  add: {
+    title: 'Add something new',
+    appointment: 'New appointment',
+    appointmentDescription: 'Book a client into your calendar',
+    walkInDescription: 'Log a visit and its payment',
+    client: 'New client',
+    clientDescription: 'Start their card, with any allergies',
+    post: 'New post',
+    postDescription: 'A before and after for your portfolio',
+  },
+  hero: {
+    phases: {
+      upcoming: 'Next · in {{duration}}',
+      inProgress: 'Now · {{duration}} left',
+      processing: 'Processing · {{duration}} left',
+      ended: 'Ready to check out',
+    },
+    lastFormula: 'Last formula',
+    checkOut: 'Check out',
+    addAppointment: 'Add appointment',
+    emptyTitle: 'No appointments today',
+    emptyMessage: 'Your chair is free all day.',
+    finishedTitle: 'That’s a wrap',
+    finishedMessage_zero: 'Nobody else is booked today.',
+    finishedMessage_one: '1 client checked out today.',
+    finishedMessage_other: '{{count}} clients checked out today.',
+    loadingTitle: 'Loading your book',
+    loadingMessage: 'Your clients and appointments are on their way to this phone.',
+    interruptedTitle: 'Your book hasn’t loaded yet',
+    interruptedMessage: 'It needs a connection the first time. After that, it works offline.',
+  },
+  tiles: {
+    requests_one: 'Request',
+    requests_other: 'Requests',
+    birthdays_one: 'Birthday',
+    birthdays_other: 'Birthdays',
+    lowStock: 'Low stock',
+  },
+  agenda: {
+    awaitingCheckout: 'Still to check out',
+    later: 'Later today',
+    closed: 'Earlier today',
+    tomorrow: 'Tomorrow',
+    tomorrowEmpty: 'Nothing booked yet',
+    tomorrowEmptyAction: 'Share your link to fill the day',
+    calendar: 'Calendar',
+    checkOutLabel: 'Check out {{name}}',
+    duringGap: 'while {{firstName}} processes',
+    birthday: 'Birthday',
+  },
+  overlaps: {
+    title: 'Double-booked.',
+    message: '{{earlierName}} and {{laterName}} overlap on {{dateTime}}.',
+    more_one: '1 more overlap comes after it.',
+    more_other: '{{count}} more overlaps come after it.',
+  },
+  birthday: {
+    title: 'Birthdays',
+    subtitle: 'Birthday today',
+    send: 'Send birthday wishes to {{name}}',
+  },
+  rebookDue: {
+    title: 'Due back',
+    seeAll: 'See all {{count}}',
+    send: 'Invite {{name}} to book',
+  },
+  noPhone: 'No phone',
+  checklist: {
+    title: 'Get ready for bookings',
+    progress: '{{completedCount}} of {{totalCount}} done',
+    dismiss: 'Hide this checklist',
+    completed: 'Done',
+    steps: {
+      schedule: 'Add services and hours',
+      clients: 'Add your clients',
+      post: 'Post a look publicly',
+      share: 'Share your link',
+    },
+    hints: {
+      services: 'Start with what you offer',
+      hours: 'Next, set your working hours',
+      clients: 'Type them in or import them',
+      post: 'Each look gets a booking button',
+      share: 'Put it in your bio and on your mirror',
+    },
+  },
+} as const;

@@ -1,0 +1,138 @@
+import { findProcessingAppointment, type Agenda } from '@foilio/domain/scheduling/agenda';
+import { getFirstName } from '@foilio/domain/text';
+import { addDays, type LocalDate } from '@foilio/domain/time/localDate';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../core/session/useNow';
+import { Badge } from '../../ui/components/Badge';
+import { IconButton } from '../../ui/components/IconButton';
+import { IconCircle } from '../../ui/components/IconCircle';
+import { ListRow } from '../../ui/components/ListRow';
+import { Section } from '../../ui/components/Section';
+import { Column, Row } from '../../ui/layout/Stacks';
+import { AppointmentRow } from '../appointments/AppointmentRow';
+import type { AppointmentWithClient } from '../appointments/appointments.repository';
+import { getClientName } from '../appointments/getClientName';
+import { useAppointmentsOn } from '../appointments/useAppointmentsOn';
+
+interface AppointmentListProps {
+  appointments: AppointmentWithClient[];
+}
+
+function useCalendarAction(date: LocalDate) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return {
+    label: t('today.agenda.calendar'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Calendar', params: { date } }),
+  };
+}
+
+function AppointmentList({ appointments }: AppointmentListProps) {
+  return appointments.map((appointment, index) => (
+    <AppointmentRow
+      key={appointment.id}
+      appointment={appointment}
+      hasDivider={index < appointments.length - 1}
+    />
+  ));
+}
+
+export function AwaitingCheckoutSection({ appointments }: AppointmentListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (appointments.length === 0) return null;
+  return (
+    <Section title={t('today.agenda.awaitingCheckout')}>
+      {appointments.map(appointment => (
+        <Row key={appointment.id}>
+          <Column isFlexible>
+            <AppointmentRow appointment={appointment} hasDivider={false} />
+          </Column>
+          <IconButton
+            icon="check"
+            label={t('today.agenda.checkOutLabel', { name: getClientName(appointment) })}
+            variant="primary"
+            onPress={() => navigation.navigate('VisitLog', { appointmentId: appointment.id })}
+          />
+        </Row>
+      ))}
+    </Section>
+  );
+}
+
+interface RemainingSectionProps {
+  agenda: Agenda<AppointmentWithClient>;
+  birthdayClientIds: string[];
+}
+
+export function RemainingSection({
+  agenda: { featured, remaining },
+  birthdayClientIds,
+}: RemainingSectionProps) {
+  const { t } = useTranslation();
+  const calendarAction = useCalendarAction(useToday());
+  const candidates = featured ? [featured, ...remaining] : remaining;
+
+  function getSubtitle(appointment: AppointmentWithClient): string {
+    const processing = findProcessingAppointment(appointment, candidates);
+    const gapNote =
+      processing &&
+      t('today.agenda.duringGap', { firstName: getFirstName(getClientName(processing)) });
+    return [appointment.service, gapNote].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Section title={t('today.agenda.later')} action={calendarAction}>
+      {remaining.map((appointment, index) => (
+        <AppointmentRow
+          key={appointment.id}
+          appointment={appointment}
+          subtitle={getSubtitle(appointment)}
+          trailing={
+            birthdayClientIds.includes(appointment.clientId) && (
+              <Badge icon="cake-variant" label={t('today.agenda.birthday')} />
+            )
+          }
+          hasDivider={index < remaining.length - 1}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function TomorrowSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const date = addDays(useToday(), 1);
+  const calendarAction = useCalendarAction(date);
+  const appointments = useAppointmentsOn({ firstDate: date, lastDate: date })?.filter(
+    ({ status }) => status === 'booked',
+  );
+  if (!appointments) return null;
+  return (
+    <Section title={t('today.agenda.tomorrow')} action={calendarAction}>
+      <AppointmentList appointments={appointments} />
+      {appointments.length === 0 && (
+        <ListRow
+          title={t('today.agenda.tomorrowEmpty')}
+          subtitle={t('today.agenda.tomorrowEmptyAction')}
+          leading={<IconCircle icon="calendar-blank-outline" size={44} />}
+          hasChevron
+          hasDivider={false}
+          onPress={() => navigation.navigate('ShareLink')}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function ClosedSection({ appointments }: AppointmentListProps) {
+  const { t } = useTranslation();
+  if (appointments.length === 0) return null;
+  return (
+    <Section title={t('today.agenda.closed')}>
+      <AppointmentList appointments={appointments} />
+    </Section>
+  );
+}

@@ -1,0 +1,147 @@
+import { formatDuration } from '@foilio/domain/formatters';
+import { getAppointmentPhase } from '@foilio/domain/scheduling/agenda';
+import { getInitials } from '@foilio/domain/text';
+import { addMinutes, countMinutesBetween } from '@foilio/domain/time/instant';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../core/session/useNow';
+import { useFormatters } from '../../core/session/useStylist';
+import { Button } from '../../ui/components/Button';
+import { Text } from '../../ui/components/Text';
+import { Touchable } from '../../ui/components/Touchable';
+import { Row } from '../../ui/layout/Stacks';
+import { overlayColors, radii, spacing } from '../../ui/tokens';
+import type { AppointmentWithClient } from '../appointments/appointments.repository';
+import { getClientName } from '../appointments/getClientName';
+import { AllergyBadge } from '../clients/AllergyBadge';
+import { LastFormulaSheet } from '../formulas/LastFormulaSheet';
+import { PostPhoto } from '../photos/PostPhoto';
+
+interface FeaturedAppointmentProps {
+  appointment: AppointmentWithClient;
+}
+
+function PhaseLabel({ appointment }: FeaturedAppointmentProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { start, durationMin, processingOffsetMin, processingDurationMin } = appointment;
+  const phase = getAppointmentPhase(appointment, now);
+  const phaseEndOffsetMin = {
+    upcoming: 0,
+    processing: (processingOffsetMin ?? 0) + (processingDurationMin ?? 0),
+    inProgress: durationMin,
+    ended: durationMin,
+  }[phase];
+  const remainingMin = Math.ceil(countMinutesBetween(now, addMinutes(start, phaseEndOffsetMin)));
+  return (
+    <Text variant="overline" color="heroAccent">
+      {t(`today.hero.phases.${phase}`, { duration: formatDuration(remainingMin) })}
+    </Text>
+  );
+}
+
+function ClientPortrait({ appointment }: FeaturedAppointmentProps) {
+  const { client } = appointment;
+  return (
+    <View aria-hidden style={styles.portrait}>
+      <Text variant="title" color="heroAccent" allowFontScaling={false}>
+        {getInitials(getClientName(appointment))}
+      </Text>
+      {client && (client.photoId || client.photoUrl) ? (
+        <PostPhoto
+          photoId={client.photoId}
+          url={client.photoUrl}
+          size="thumbnail"
+          fallback={null}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTimeRange } = useFormatters();
+  const { id: appointmentId, clientId, client, service, start, durationMin } = appointment;
+  // An open sheet keeps its client when the clock moves on to the next appointment.
+  const [sheet, setSheet] = useState({ clientId, isVisible: false });
+
+  return (
+    <>
+      <Touchable
+        onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })}
+        style={styles.summary}
+      >
+        <ClientPortrait appointment={appointment} />
+        <View style={styles.text}>
+          <PhaseLabel appointment={appointment} />
+          <View style={styles.wrappingRow}>
+            <Text variant="title" color="onHero" numberOfLines={2} style={styles.shrinking}>
+              {getClientName(appointment)}
+            </Text>
+            <AllergyBadge client={client} />
+          </View>
+          <View style={styles.wrappingRow}>
+            {service ? (
+              <Text
+                variant="caption"
+                color="onHeroMuted"
+                numberOfLines={2}
+                style={styles.shrinking}
+              >
+                {service}
+              </Text>
+            ) : null}
+            <Text variant="caption" color="onHeroMuted">
+              {formatTimeRange(start, durationMin)}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <Row align="stretch">
+        <Button
+          label={t('today.hero.lastFormula')}
+          icon="flask-outline"
+          variant="heroPrimary"
+          isSmall
+          isFlexible
+          onPress={() => setSheet({ clientId, isVisible: true })}
+        />
+        <Button
+          label={t('today.hero.checkOut')}
+          icon="check"
+          variant="heroSecondary"
+          isSmall
+          isFlexible
+          onPress={() => navigation.navigate('VisitLog', { appointmentId })}
+        />
+      </Row>
+      <LastFormulaSheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  portrait: {
+    width: 64,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.photo,
+    backgroundColor: overlayColors.heroSurface,
+  },
+  text: { flex: 1, gap: 2 },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,150 @@
+import type { EntityInput } from '@foilio/domain/entities/entities';
+import type { Service } from '@foilio/domain/entities/scheduling';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../core/device/DeviceServices';
+import { useZodForm } from '../../core/forms/useZodForm';
+import { useBaselineRecord } from '../../core/query/useBaselineRecord';
+import { useWriteMutation } from '../../core/query/useWriteMutation';
+import { AmountField } from '../../features/money/AmountField';
+import {
+  createServiceFormSchema,
+  getServiceFormValues,
+  MAX_REBOOK_INTERVAL_WEEKS,
+} from '../../features/services/serviceForm';
+import { saveService } from '../../features/services/services.repository';
+import { findSuggestedGap } from '../../features/services/starterServices';
+import { TimingFields } from '../../features/services/TimingFields';
+import type { ScreenProps } from '../../navigation/routes/root.routes';
+import { Button } from '../../ui/components/Button';
+import { Card } from '../../ui/components/Card';
+import { IconButton } from '../../ui/components/IconButton';
+import { FormTextField } from '../../ui/forms/FormTextField';
+import { StepperField } from '../../ui/forms/StepperField';
+import { SwitchRow } from '../../ui/forms/SwitchRow';
+import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
+import { Header } from '../../ui/layout/Header';
+import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
+import { Screen } from '../../ui/layout/Screen';
+import { askConfirmation } from '../../ui/overlays/confirmation';
+
+function ServiceForm({ baseline }: { baseline: Service | null }) {
+  const { t } = useTranslation();
+  const { decimalSeparator } = useDevice().getLocaleSettings();
+  const { control, handleSubmit, formState } = useZodForm(
+    createServiceFormSchema(decimalSeparator),
+    getServiceFormValues(baseline, decimalSeparator),
+  );
+  const name = useWatch({ control, name: 'name' });
+  const leaveForm = useDiscardGuard(formState.isDirty);
+  const saveMutation = useWriteMutation((writer, input: EntityInput<'service'>) =>
+    saveService(writer, input, baseline),
+  );
+  const deleteMutation = useWriteMutation((writer, id: string) => writer.delete('service', id));
+
+  async function confirmDeletion(service: Service): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('today.services.form.deleteTitle', { name: service.name }),
+      message: t('today.services.form.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(service.id, { onSuccess: () => leaveForm() });
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(baseline ? 'today.services.form.editTitle' : 'today.services.form.newTitle')}
+          backIcon="close"
+          action={
+            baseline && (
+              <IconButton
+                icon="trash-can-outline"
+                label={t('today.services.form.delete')}
+                onPress={() => void confirmDeletion(baseline)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Button
+          label={t('today.services.form.save')}
+          isLoading={saveMutation.isPending}
+          onPress={handleSubmit(input =>
+            saveMutation.mutate(input, { onSuccess: () => leaveForm() }),
+          )}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('today.services.form.name')}
+        placeholder={t('today.services.form.namePlaceholder')}
+        returnKeyType="next"
+      />
+      <AmountField
+        control={control}
+        name="price"
+        label={t('today.services.form.price')}
+        hint={t('today.services.form.priceHint')}
+        placeholder=""
+      />
+      <Controller
+        control={control}
+        name="timing"
+        render={({ field }) => (
+          <TimingFields
+            timing={field.value}
+            suggestedGap={findSuggestedGap(name)}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="rebookIntervalWeeks"
+        render={({ field }) => (
+          <StepperField
+            label={t('today.services.form.rebook')}
+            hint={t('today.services.form.rebookHint')}
+            value={field.value}
+            min={0}
+            max={MAX_REBOOK_INTERVAL_WEEKS}
+            step={1}
+            valueText={
+              field.value === 0
+                ? t('today.services.form.rebookNone')
+                : t('today.services.form.rebookValue', { count: field.value })
+            }
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Card variant="list">
+        <Controller
+          control={control}
+          name="isPublic"
+          render={({ field }) => (
+            <SwitchRow
+              label={t('today.services.form.isPublic')}
+              description={t('today.services.form.isPublicDescription')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export function ServiceEditScreen({ route }: ScreenProps<'ServiceEdit'>) {
+  const serviceId = route.params?.serviceId;
+  const baseline = useBaselineRecord('service', serviceId);
+  if (serviceId && !baseline) return <RecordFallbackScreen isLoading={baseline === undefined} />;
+  return <ServiceForm baseline={baseline ?? null} />;
+}
