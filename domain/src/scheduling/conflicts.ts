@@ -1,5 +1,7 @@
 import type { Appointment } from '../entities/scheduling';
 import { MINUTE_MS } from '../time/durations';
+import { addMinutes } from '../time/instant';
+import type { InstantRange } from '../time/timeZone';
 
 export type ServiceTiming = Pick<
   Appointment,
@@ -16,6 +18,17 @@ export interface Interval {
 
 export function isActiveAppointment({ status }: Pick<Appointment, 'status'>): boolean {
   return status === 'booked' || status === 'completed';
+}
+
+export function getAppointmentRange({ start, durationMin }: AppointmentTiming): InstantRange {
+  return { start, end: addMinutes(start, durationMin) };
+}
+
+/** Returns null without a processing gap. */
+export function getProcessingRange(timing: AppointmentTiming): InstantRange | null {
+  if (timing.processingOffsetMin === null || timing.processingDurationMin === null) return null;
+  const start = addMinutes(timing.start, timing.processingOffsetMin);
+  return { start, end: addMinutes(start, timing.processingDurationMin) };
 }
 
 /** The parts of a service that occupy the stylist: all of it except the processing gap. */

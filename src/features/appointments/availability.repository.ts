@@ -3,6 +3,7 @@ import type { Stylist, WorkingPeriod } from '@foilio/domain/entities/stylist';
 import { BOOKING_HORIZON_DAYS } from '@foilio/domain/scheduling/availability';
 import {
   findConflictingAppointment,
+  getAppointmentRange,
   type AppointmentTiming,
   type ScheduledAppointment,
 } from '@foilio/domain/scheduling/conflicts';
@@ -11,7 +12,7 @@ import {
   getNextSuggestionStart,
   suggestSlots,
 } from '@foilio/domain/scheduling/suggestedSlots';
-import { addMinutes, type Instant } from '@foilio/domain/time/instant';
+import type { Instant } from '@foilio/domain/time/instant';
 import { addDays } from '@foilio/domain/time/localDate';
 import { toInstantRange, toLocalDate, type InstantRange } from '@foilio/domain/time/timeZone';
 import type { SqlExecutor } from '../../core/database/Database';
@@ -28,10 +29,6 @@ const SEARCH_WINDOW_DAYS = 4;
 /** `id` is set when the candidate is an existing appointment, which cannot conflict with itself. */
 export type Candidate = AppointmentTiming & { id?: string };
 export type ScheduleSettings = Pick<Stylist, 'timeZone' | 'workingHours'>;
-
-export function getAppointmentRange({ start, durationMin }: AppointmentTiming): InstantRange {
-  return { start, end: addMinutes(start, durationMin) };
-}
 
 function listTimings(database: SqlExecutor, range: InstantRange): Promise<ScheduledAppointment[]> {
   const { sql, parameters } = createRangeFilter(range);

@@ -40,18 +40,21 @@ export function useAppointmentUpdate() {
     return { ...update, conflict: result.conflict, nextSlots };
   });
 
-  function applyUpdate(baseline: Appointment, changes: Update['changes']): void {
-    mutation.mutate(
-      { baseline, changes },
-      {
-        onSuccess(blocked) {
-          setIsSheetVisible(blocked !== null);
-          if (blocked) setBlockedUpdate(blocked);
-          else if (changes.start) {
-            showToast(t('appointments.moved', { dateTime: formatDateTime(changes.start) }));
-          }
-        },
-      },
+  function showOutcome(blocked: BlockedUpdate | null, { changes }: Update): void {
+    setIsSheetVisible(blocked !== null);
+    if (blocked) setBlockedUpdate(blocked);
+    else if (changes.start) {
+      showToast(t('appointments.moved', { dateTime: formatDateTime(changes.start) }));
+    }
+  }
+
+  /** Resolves when the write has finished, whether or not it was saved. */
+  function applyUpdate(baseline: Appointment, changes: Update['changes']): Promise<void> {
+    return new Promise(resolve =>
+      mutation.mutate(
+        { baseline, changes },
+        { onSuccess: showOutcome, onSettled: () => resolve() },
+      ),
     );
   }
 

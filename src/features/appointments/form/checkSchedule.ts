@@ -1,4 +1,5 @@
 import type { TimeOff } from '@foilio/domain/entities/scheduling';
+import { getAppointmentRange } from '@foilio/domain/scheduling/conflicts';
 import type { Instant } from '@foilio/domain/time/instant';
 import { resolveLocalDateTime, type LocalDateTime } from '@foilio/domain/time/timeZone';
 import type { SqlExecutor } from '../../../core/database/Database';
@@ -7,7 +8,6 @@ import type { AppointmentWithClient } from '../appointments.repository';
 import {
   findConflict,
   findNextSlots,
-  getAppointmentRange,
   listTimeOffInRange,
   type ScheduleSettings,
 } from '../availability.repository';

@@ -1,5 +1,6 @@
 import type { Appointment, BookingRequest } from '@foilio/domain/entities/scheduling';
 import type { ServiceTiming } from '@foilio/domain/scheduling/conflicts';
+import { NO_PROCESSING_GAP } from '@foilio/domain/scheduling/processingGap';
 import {
   addWeeks,
   getRebookOptions,
@@ -24,11 +25,7 @@ import { getServiceValues, type AppointmentFormValues } from './appointmentFormS
 import { findRebookSource, toRebookSource } from './rebookSource';
 
 const DEFAULT_START_TIME = '09:00';
-const DEFAULT_TIMING: ServiceTiming = {
-  durationMin: 60,
-  processingOffsetMin: null,
-  processingDurationMin: null,
-};
+const DEFAULT_TIMING: ServiceTiming = { durationMin: 60, ...NO_PROCESSING_GAP };
 const BLANK_VALUES = {
   clientId: null,
   service: '',

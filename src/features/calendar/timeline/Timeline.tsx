@@ -1,0 +1,139 @@
+import { toInstant } from '@foilio/domain/time/instant';
+import { listDates, type DateRange } from '@foilio/domain/time/localDate';
+import {
+  resolveLocalDateTime,
+  toLocalDateTime,
+  type LocalDateTime,
+} from '@foilio/domain/time/timeZone';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useDevice } from '../../../core/device/DeviceServices';
+import { useStylist } from '../../../core/session/useStylist';
+import { useGutter } from '../../../ui/layout/useGutter';
+import { showToast } from '../../../ui/overlays/toast';
+import { spacing } from '../../../ui/tokens';
+import type { AppointmentWithClient } from '../../appointments/appointments.repository';
+import { useAppointmentUpdate } from '../../appointments/useAppointmentUpdate';
+import type { Schedule } from '../calendar.repository';
+import { AppointmentBlock } from './AppointmentBlock';
+import { CurrentTimeLine } from './CurrentTimeLine';
+import { DayBackground } from './DayBackground';
+import { createDayLayout } from './dayLayout';
+import { MINUTES_PER_DAY } from './daySpans';
+import { getFocusMinute } from './getFocusMinute';
+import { HOUR_AXIS_WIDTH, HourGrid } from './HourGrid';
+import { TimeOffBlock } from './TimeOffBlock';
+
+// Half an hour of a day, and an hour of a week, are at least one touch target high.
+const DAY_HOUR_HEIGHT = 88;
+const WEEK_HOUR_HEIGHT = 56;
+const BOTTOM_PADDING = 72;
+const EMPTY_SCHEDULE: Schedule = { appointments: [], timeOff: [] };
+
+/** The space on each side of the day columns. */
+export function useTimelineInsets(isWeek: boolean) {
+  const gutter = useGutter();
+  const outerMargin = gutter - spacing.lg;
+  return {
+    paddingLeft: outerMargin + HOUR_AXIS_WIDTH,
+    paddingRight: isWeek ? outerMargin + 2 : gutter,
+  };
+}
+
+interface TimelineProps {
+  dateRange: DateRange;
+  /** Undefined while loading. */
+  schedule: Schedule | undefined;
+}
+
+export function Timeline({ dateRange, schedule }: TimelineProps) {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const { timeZone, workingHours } = useStylist();
+  const { width, fontScale } = useWindowDimensions();
+  const { applyUpdate, conflictSheet } = useAppointmentUpdate();
+  const scrollView = useRef<ScrollView>(null);
+  const [hasContentSize, setHasContentSize] = useState(false);
+
+  const dates = listDates(dateRange);
+  const isWeek = dates.length > 1;
+  const insets = useTimelineInsets(isWeek);
+  const geometry = {
+    minuteHeight:
+      (isWeek ? WEEK_HOUR_HEIGHT : DAY_HOUR_HEIGHT * Math.min(2, Math.max(1, fontScale))) / 60,
+    columnWidth: (width - insets.paddingLeft - insets.paddingRight) / dates.length,
+    columnCount: dates.length,
+  };
+  const layouts = dates.map(date => createDayLayout(date, schedule ?? EMPTY_SCHEDULE, timeZone));
+  const now = toLocalDateTime(toInstant(clock.getNowMs()), timeZone);
+  const focusMinute = getFocusMinute(layouts, workingHours, now);
+
+  const scrollToFocus = useEffectEvent(() =>
+    scrollView.current?.scrollTo({ y: focusMinute * geometry.minuteHeight, animated: false }),
+  );
+  const isReady = hasContentSize && schedule !== undefined;
+  useEffect(() => {
+    if (isReady) scrollToFocus();
+  }, [isReady, dateRange.firstDate]);
+
+  async function moveAppointment(appointment: AppointmentWithClient, target: LocalDateTime) {
+    const start = resolveLocalDateTime(target, timeZone);
+    if (start) await applyUpdate(appointment, { start });
+    else showToast(t('appointments.skippedTime'), 'error');
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollView}
+        onContentSizeChange={() => setHasContentSize(true)}
+        style={!hasContentSize && styles.hidden}
+        contentContainerStyle={[styles.content, insets]}
+      >
+        <View style={{ height: MINUTES_PER_DAY * geometry.minuteHeight }}>
+          {layouts.map((layout, columnIndex) => (
+            <DayBackground
+              key={layout.date}
+              layout={layout}
+              columnIndex={columnIndex}
+              geometry={geometry}
+            />
+          ))}
+          <HourGrid minuteHeight={geometry.minuteHeight} />
+          {layouts.flatMap(({ date, timeOff }, columnIndex) =>
+            timeOff.map(item => (
+              <TimeOffBlock
+                key={`${date} ${item.period.id}`}
+                {...item}
+                columnIndex={columnIndex}
+                focusMinute={focusMinute}
+                geometry={geometry}
+              />
+            )),
+          )}
+          {layouts.flatMap(({ date, entries }, columnIndex) =>
+            entries.map(entry => (
+              <AppointmentBlock
+                key={`${date} ${entry.appointment.id} ${entry.appointment.start}`}
+                entry={entry}
+                columnIndex={columnIndex}
+                geometry={geometry}
+                onMove={moveAppointment}
+              />
+            )),
+          )}
+          <CurrentTimeLine dates={dates} geometry={geometry} />
+        </View>
+      </ScrollView>
+      {conflictSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: BOTTOM_PADDING },
+  // Avoids a frame at midnight before the first scroll.
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,57 @@
+import { addDays } from '@foilio/domain/time/localDate';
+import { toLocalTime, toMinuteOfDay } from '@foilio/domain/time/localTime';
+import type { LocalDateTime } from '@foilio/domain/time/timeZone';
+import { MINUTES_PER_DAY, type DaySpan } from './daySpans';
+
+const DRAG_STEP_MIN = 15;
+
+export interface TimelineGeometry {
+  minuteHeight: number;
+  columnWidth: number;
+  columnCount: number;
+}
+
+export interface DragOffset {
+  dayCount: number;
+  minuteCount: number;
+}
+
+export function getSpanFrame(span: DaySpan, { minuteHeight }: TimelineGeometry) {
+  return {
+    top: span.startMinute * minuteHeight,
+    height: (span.endMinute - span.startMinute) * minuteHeight,
+  };
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Snaps a drag to a column and a quarter hour, and keeps it inside the timeline. */
+export function getDragOffset(
+  translation: { x: number; y: number },
+  origin: { columnIndex: number; startMinute: number },
+  { minuteHeight, columnWidth, columnCount }: TimelineGeometry,
+): DragOffset {
+  const targetColumnIndex = origin.columnIndex + Math.round(translation.x / columnWidth);
+  const draggedMin = translation.y / minuteHeight;
+  const snappedMinute =
+    Math.round((origin.startMinute + draggedMin) / DRAG_STEP_MIN) * DRAG_STEP_MIN;
+  // A long press alone must not snap a 10:05 start to 10:00.
+  const targetMinute =
+    Math.abs(draggedMin) < DRAG_STEP_MIN / 2
+      ? origin.startMinute
+      : clamp(snappedMinute, 0, MINUTES_PER_DAY - DRAG_STEP_MIN);
+  return {
+    dayCount: clamp(targetColumnIndex, 0, columnCount - 1) - origin.columnIndex,
+    minuteCount: targetMinute - origin.startMinute,
+  };
+}
+
+/** Shifts on the wall clock, which is what the timeline shows. */
+export function applyDragOffset(start: LocalDateTime, offset: DragOffset): LocalDateTime {
+  const totalMinute = toMinuteOfDay(start.time) + offset.minuteCount;
+  const carriedDayCount = Math.floor(totalMinute / MINUTES_PER_DAY);
+  const date = addDays(start.date, offset.dayCount + carriedDayCount);
+  return { date, time: toLocalTime(totalMinute - carriedDayCount * MINUTES_PER_DAY) };
+}
