@@ -1,7 +1,14 @@
 import type { DeviceServices } from '../../core/device/DeviceServices';
 import type { AccountSession } from '../../core/session/AccountSession';
 import { getPhotoDirectory, getPhotoPath, parsePhotoId } from './photoPaths';
-import { getDownloadRequest, getPhotoFileId, type PhotoReference } from './photoReference';
+import {
+  getDownloadRequest,
+  getPhotoFileId,
+  getPostPhoto,
+  hasBeforePhoto,
+  type PhotoReference,
+  type PostPhotoFields,
+} from './photoReference';
 
 const THUMBNAIL_OPTIONS = { maxWidth: 540, quality: 0.8 };
 
@@ -61,4 +68,16 @@ export async function loadPhotoFile(
     await storeThumbnail(device, stylistId, fileId);
   }
   return device.files.getUri(path);
+}
+
+/** Like `loadPhotoFile`, for both photos. `beforeUri` is null for a post without a before photo. */
+export async function loadPostFiles(
+  session: Pick<AccountSession, 'stylistId' | 'token'>,
+  device: PhotoDevice,
+  post: PostPhotoFields,
+): Promise<{ beforeUri: string | null; afterUri: string } | null> {
+  const afterUri = await loadPhotoFile(session, device, getPostPhoto(post, 'after'));
+  const beforeUri = await loadPhotoFile(session, device, getPostPhoto(post, 'before'));
+  const isBeforeMissing = hasBeforePhoto(post) && beforeUri === null;
+  return afterUri === null || isBeforeMissing ? null : { beforeUri, afterUri };
 }

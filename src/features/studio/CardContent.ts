@@ -1,0 +1,13 @@
+import type { CardFormat } from './cardFormats';
+
+/** What every layout draws. The URIs are local files. */
+export interface CardContent {
+  format: CardFormat;
+  beforeUri: string | null;
+  afterUri: string;
+  caption: string;
+  /** Null draws the business's initials. */
+  logoUri: string | null;
+  showsLogo: boolean;
+  showsHandle: boolean;
+}
