@@ -1,5 +1,6 @@
 import { formatPhone } from '@foilio/domain/phone';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStylist } from '../../core/session/useStylist';
 import { Badge } from '../../ui/components/Badge';
@@ -11,13 +12,18 @@ import type { ClientListItem } from './clientList.repository';
 import { useFormatVisitDate } from './useFormatVisitDate';
 
 interface ClientListProps extends Omit<FlashListProps<ClientListItem>, 'renderItem'> {
+  /** The list returns to its top when this changes. */
+  resultKey: string;
   onPressClient: (client: ClientListItem) => void;
 }
 
-export function ClientList({ onPressClient, ...listProps }: ClientListProps) {
+export function ClientList({ resultKey, onPressClient, ...listProps }: ClientListProps) {
   const { t } = useTranslation();
   const { country } = useStylist();
   const formatVisitDate = useFormatVisitDate();
+  const list = useRef<FlashListRef<ClientListItem>>(null);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resultKey]);
 
   function describeClient({ lastVisitAt, lastService, phone }: ClientListItem): string {
     if (!lastVisitAt) return phone ? formatPhone(phone, country) : t('clients.list.noVisits');
@@ -31,6 +37,7 @@ export function ClientList({ onPressClient, ...listProps }: ClientListProps) {
 
   return (
     <FlashList
+      ref={list}
       keyExtractor={client => client.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

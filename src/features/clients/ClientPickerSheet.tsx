@@ -47,6 +47,7 @@ function ClientSearch({ onChoose, canClear, canAddClient, excludedClientId }: Cl
       />
       <ClientList
         data={items?.filter(client => client.id !== excludedClientId)}
+        resultKey={searchText}
         onEndReached={loadMore}
         onPressClient={client => onChoose(client.id)}
         ListHeaderComponent={

@@ -9,10 +9,10 @@ import { Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
 import { TextButton } from '../../ui/components/TextButton';
 import { FormTextField } from '../../ui/forms/FormTextField';
+import { toNameOrPhone } from './clientForm';
 import { PhoneMatchNotice } from './PhoneMatchNotice';
 
 interface QuickClientFormProps {
-  /** Prefills the phone when it has digits, and otherwise the name. */
   searchText: string;
   onChoose: (clientId: string) => void;
   onCancel: () => void;
@@ -24,7 +24,7 @@ export function QuickClientForm({ searchText, onChoose, onCancel }: QuickClientF
   const { country } = useStylist();
   const { control, handleSubmit, watch } = useZodForm(
     z.object({ name: nameSchema, phone: createPhoneInputSchema(country) }),
-    /\d/.test(searchText) ? { name: '', phone: searchText } : { name: searchText, phone: '' },
+    toNameOrPhone(searchText),
   );
   const creation = useWriteMutation((writer, fields: { name: string; phone: string | null }) =>
     writer.create('client', fields),

@@ -1,0 +1,65 @@
+import type { Service } from '@foilio/domain/entities/scheduling';
+import { formatAmountInput } from '@foilio/domain/parseAmount';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../ui/components/Chip';
+import { ChipRow } from '../../ui/components/ChipRow';
+import { DateField } from '../../ui/forms/DateTimeFields';
+import { FormTextField } from '../../ui/forms/FormTextField';
+import { Column } from '../../ui/layout/Stacks';
+import { useServices } from '../services/useServices';
+import type { VisitForm } from './visitForm';
+
+const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface VisitServiceFieldsProps {
+  form: VisitForm;
+  decimalSeparator: string;
+}
+
+export function VisitServiceFields({ form, decimalSeparator }: VisitServiceFieldsProps) {
+  const { t } = useTranslation();
+  const { control, setValue } = form;
+  const services = useServices() ?? [];
+  const serviceName = useWatch({ control, name: 'service' });
+  const { field: date, fieldState: dateState } = useController({ control, name: 'date' });
+
+  function chooseService({ name, priceCents }: Service): void {
+    setValue('service', name, SET_OPTIONS);
+    if (priceCents === null) return;
+    setValue('priceChargedCents', formatAmountInput(priceCents, decimalSeparator), SET_OPTIONS);
+  }
+
+  return (
+    <>
+      <Column gap="xs">
+        <FormTextField
+          control={control}
+          name="service"
+          label={t('clients.visits.form.service')}
+          placeholder={t('clients.visits.form.servicePlaceholder')}
+          returnKeyType="next"
+        />
+        {services.length > 0 && (
+          <ChipRow isScrollable>
+            {services.map(service => (
+              <Chip
+                key={service.id}
+                role="radio"
+                label={service.name}
+                isSelected={service.name === serviceName}
+                onPress={() => chooseService(service)}
+              />
+            ))}
+          </ChipRow>
+        )}
+      </Column>
+      <DateField
+        label={t('clients.visits.form.date')}
+        value={date.value}
+        error={dateState.error?.message}
+        onChange={value => setValue('date', value, SET_OPTIONS)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import type { Visit } from '@foilio/domain/entities/clientBook';
+import type { Payment } from '@foilio/domain/entities/money';
+import type { Appointment } from '@foilio/domain/entities/scheduling';
+import type { Instant } from '@foilio/domain/time/instant';
+import type { SqlExecutor } from '../../core/database/Database';
+import { findDerivedRecord } from '../../core/database/findDerivedRecord';
+import { findRecord, listRecords } from '../../core/database/readRecords';
+import { listClientFormulas } from '../formulas/formulas.repository';
+
+const DEFAULT_PAYMENT_METHOD = 'card';
+
+export const VISIT_DRAFT_TABLES = [
+  'visit',
+  'payment',
+  'appointment',
+  'service',
+  'formula',
+] as const;
+
+/** What the stylist enters for a visit and its payment. */
+export type VisitFields = Pick<
+  Visit,
+  | 'clientId'
+  | 'date'
+  | 'service'
+  | 'formulaId'
+  | 'priceChargedCents'
+  | 'productCostCents'
+  | 'postIds'
+> &
+  Pick<Payment, 'tipCents' | 'method'>;
+
+/** What Visit Log opens with. `visit` is set for an edit, and `appointment` for a check-out. */
+export interface VisitDraft {
+  fields: VisitFields;
+  visit: Visit | null;
+  appointment: Appointment | null;
+}
+
+export interface VisitSource {
+  visitId?: string;
+  appointmentId?: string;
+  clientId?: string;
+}
+
+async function findPayment(database: SqlExecutor, visit: Visit): Promise<Payment | null> {
+  return (await findDerivedRecord(database, 'payment', visit.id)).record;
+}
+
+export async function readVisitFields(database: SqlExecutor, visit: Visit): Promise<VisitFields> {
+  const { clientId, date, service, formulaId, priceChargedCents, productCostCents, postIds } =
+    visit;
+  const payment = await findPayment(database, visit);
+  return {
+    clientId,
+    date,
+    service,
+    formulaId,
+    priceChargedCents,
+    productCostCents,
+    postIds,
+    tipCents: payment?.tipCents ?? 0,
+    method: payment?.method ?? DEFAULT_PAYMENT_METHOD,
+  };
+}
+
+async function findServicePriceCents(
+  database: SqlExecutor,
+  { service: name, serviceId }: Appointment,
+): Promise<number | null> {
+  const [service] = await listRecords(
+    database,
+    'service',
+    'WHERE id = ? OR name = ? COLLATE NOCASE ORDER BY id = ? DESC LIMIT 1',
+    [serviceId, name, serviceId],
+  );
+  return service?.priceCents ?? null;
+}
+
+/** An appointment decides the service. Without one, the client's last service is suggested. */
+async function prefillFields(
+  database: SqlExecutor,
+  clientId: string | null,
+  appointment: Appointment | null,
+  now: Instant,
+): Promise<VisitFields> {
+  const [lastVisit] = await listRecords(
+    database,
+    'visit',
+    'WHERE clientId = ? ORDER BY date DESC LIMIT 1',
+    [clientId],
+  );
+  const lastPayment = lastVisit && (await findPayment(database, lastVisit));
+  const [lastFormula] = clientId ? await listClientFormulas(database, clientId) : [];
+  const service = appointment?.service ?? lastVisit?.service ?? '';
+  const servicePriceCents = appointment && (await findServicePriceCents(database, appointment));
+  const lastPriceCents = lastVisit?.service === service ? lastVisit.priceChargedCents : 0;
+  return {
+    clientId,
+    date: appointment && appointment.start < now ? appointment.start : now,
+    service,
+    formulaId: lastFormula?.id ?? null,
+    priceChargedCents: servicePriceCents ?? lastPriceCents,
+    productCostCents: 0,
+    postIds: [],
+    tipCents: 0,
+    method: lastPayment?.method ?? DEFAULT_PAYMENT_METHOD,
+  };
+}
+
+async function readEditDraft(database: SqlExecutor, visit: Visit): Promise<VisitDraft> {
+  return { fields: await readVisitFields(database, visit), visit, appointment: null };
+}
+
+/** Returns null when the visit or appointment is deleted. A checked-out one edits its visit. */
+export async function readVisitDraft(
+  database: SqlExecutor,
+  { visitId, appointmentId, clientId }: VisitSource,
+  now: Instant,
+): Promise<VisitDraft | null> {
+  if (visitId) {
+    const visit = await findRecord(database, 'visit', visitId);
+    return visit && readEditDraft(database, visit);
+  }
+  if (appointmentId) {
+    const { record: visit } = await findDerivedRecord(database, 'visit', appointmentId);
+    if (visit) return readEditDraft(database, visit);
+    const appointment = await findRecord(database, 'appointment', appointmentId);
+    if (!appointment) return null;
+    const fields = await prefillFields(database, appointment.clientId, appointment, now);
+    return { fields, visit: null, appointment };
+  }
+  const fields = await prefillFields(database, clientId ?? null, null, now);
+  return { fields, visit: null, appointment: null };
+}

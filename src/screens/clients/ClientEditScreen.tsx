@@ -1,0 +1,159 @@
+import type { Client } from '@foilio/domain/entities/clientBook';
+import { getDateParts } from '@foilio/domain/time/localDate';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useZodForm } from '../../core/forms/useZodForm';
+import { useFirstResult } from '../../core/query/useFirstResult';
+import { useRecord } from '../../core/query/useLocalQuery';
+import { useWriteMutation } from '../../core/query/useWriteMutation';
+import { useToday } from '../../core/session/useNow';
+import { useStylist } from '../../core/session/useStylist';
+import { AllergyFields } from '../../features/clients/AllergyFields';
+import { BirthdayFields } from '../../features/clients/BirthdayFields';
+import {
+  createClientFormSchema,
+  toClientFormValues,
+  toNameOrPhone,
+  type ClientFormFields,
+} from '../../features/clients/clientForm';
+import { ClientPickerField } from '../../features/clients/ClientPickerField';
+import { saveClient } from '../../features/clients/clients.repository';
+import { PhoneMatchNotice } from '../../features/clients/PhoneMatchNotice';
+import { useNotificationAccess } from '../../features/notifications/useNotificationAccess';
+import type { ScreenProps } from '../../navigation/routes/root.routes';
+import { Banner } from '../../ui/components/Banner';
+import { Button } from '../../ui/components/Button';
+import { Section } from '../../ui/components/Section';
+import { Text } from '../../ui/components/Text';
+import { FormTextField } from '../../ui/forms/FormTextField';
+import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
+import { Header } from '../../ui/layout/Header';
+import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
+import { Screen } from '../../ui/layout/Screen';
+import { Column } from '../../ui/layout/Stacks';
+
+interface ClientFormProps extends ScreenProps<'ClientEdit'> {
+  client: Client | null;
+}
+
+function ClientForm({ client, navigation, route }: ClientFormProps) {
+  const { t } = useTranslation();
+  const { country } = useStylist();
+  const { requestPermission } = useNotificationAccess();
+  const searchText = route.params?.searchText;
+  const { control, handleSubmit, formState } = useZodForm(
+    createClientFormSchema(country, getDateParts(useToday()).year),
+    { ...toClientFormValues(client, country), ...(searchText && toNameOrPhone(searchText)) },
+  );
+  const phoneText = useWatch({ control, name: 'phone' });
+  const { field: referrerId } = useController({ control, name: 'referredByClientId' });
+  const leaveForm = useDiscardGuard(formState.isDirty);
+  const saving = useWriteMutation((writer, fields: ClientFormFields) =>
+    saveClient(writer, fields, client),
+  );
+
+  function finishSaving({ id: clientId, birthDay }: Client): void {
+    if (birthDay !== null) requestPermission();
+    leaveForm(client ? undefined : () => navigation.replace('ClientCard', { clientId }));
+  }
+
+  const allergySection = (
+    <Section title={t('clients.form.allergies')}>
+      <AllergyFields control={control} />
+    </Section>
+  );
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(client ? 'clients.form.editTitle' : 'clients.form.newTitle')}
+          backIcon="close"
+        />
+      }
+      footer={
+        <Button
+          label={t('clients.form.save')}
+          isDisabled={formState.isSubmitting || saving.isPending || saving.isSuccess}
+          onPress={handleSubmit(fields => saving.mutate(fields, { onSuccess: finishSaving }))}
+        />
+      }
+    >
+      {client?.needsAllergyReview && (
+        <>
+          <Banner
+            tone="warning"
+            icon="text-box-search-outline"
+            title={t('clients.allergy.reviewHeading')}
+            message={t('clients.allergy.reviewHint')}
+          >
+            <Text selectable>{client.notes}</Text>
+          </Banner>
+          {allergySection}
+        </>
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('clients.form.name')}
+        placeholder={t('clients.form.namePlaceholder')}
+        autoFocus={!client}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('clients.form.phone')}
+        keyboardType="phone-pad"
+        returnKeyType="next"
+      />
+      <PhoneMatchNotice
+        phoneText={phoneText}
+        excludedClientId={client?.id}
+        onPressClient={clientId => navigation.push('ClientCard', { clientId })}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('clients.form.email')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {!client?.needsAllergyReview && allergySection}
+      <Section title={t('clients.form.birthday')}>
+        <BirthdayFields control={control} />
+      </Section>
+      <Section title={t('clients.form.about')}>
+        <Column gap="md">
+          <ClientPickerField
+            label={t('clients.form.referredBy')}
+            placeholder={t('clients.form.referredByPlaceholder')}
+            clientId={referrerId.value}
+            excludedClientId={client?.id}
+            isOptional
+            onChange={referrerId.onChange}
+          />
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t('clients.form.notes')}
+            placeholder={t('clients.form.notesPlaceholder')}
+            autoFocus={route.params?.focusesNotes}
+            multiline
+          />
+        </Column>
+      </Section>
+    </Screen>
+  );
+}
+
+export function ClientEditScreen(props: ScreenProps<'ClientEdit'>) {
+  const clientId = props.route.params?.clientId;
+  const client = useFirstResult(useRecord('client', clientId));
+  if (client === undefined || (clientId && !client)) {
+    return <RecordFallbackScreen isLoading={client === undefined} />;
+  }
+  return <ClientForm {...props} client={client} />;
+}

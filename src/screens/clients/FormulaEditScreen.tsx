@@ -1,0 +1,94 @@
+import type { Formula, FormulaContent } from '@foilio/domain/entities/clientBook';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useZodForm } from '../../core/forms/useZodForm';
+import { useFirstResult } from '../../core/query/useFirstResult';
+import { useRecord } from '../../core/query/useLocalQuery';
+import { useWriteMutation } from '../../core/query/useWriteMutation';
+import { PinnedAllergyBanner } from '../../features/clients/AllergyBanner';
+import { ClientHeading } from '../../features/clients/ClientHeading';
+import { useClientSummary } from '../../features/clients/useClientSummary';
+import { FormulaFields } from '../../features/formulas/FormulaFields';
+import { formulaFormSchema, toFormulaFormValues } from '../../features/formulas/formulaForm';
+import { saveFormula } from '../../features/formulas/formulas.repository';
+import type { ScreenProps } from '../../navigation/routes/root.routes';
+import { Button } from '../../ui/components/Button';
+import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
+import { Header } from '../../ui/layout/Header';
+import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
+import { Screen } from '../../ui/layout/Screen';
+import { showToast } from '../../ui/overlays/toast';
+
+interface FormulaFormProps extends ScreenProps<'FormulaEdit'> {
+  formula: Formula | null;
+}
+
+function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
+  const { t } = useTranslation();
+  const { clientId, isDuplicate } = route.params;
+  const client = useClientSummary(clientId);
+  const baseline = isDuplicate ? null : formula;
+  const initialValues = toFormulaFormValues(formula);
+  const { control, handleSubmit, formState } = useZodForm(
+    formulaFormSchema,
+    isDuplicate
+      ? { ...initialValues, title: t('clients.formulas.duplicateTitle', { title: formula?.title }) }
+      : initialValues,
+  );
+  const leaveForm = useDiscardGuard(formState.isDirty);
+  const saving = useWriteMutation((writer, content: FormulaContent) =>
+    saveFormula(writer, { clientId, content, baseline }),
+  );
+
+  const submitForm = handleSubmit(content =>
+    saving.mutate(content, {
+      onSuccess(outcome) {
+        Keyboard.dismiss();
+        if (outcome === 'limitReached') {
+          navigation.navigate('Upsell', { reason: 'formulaLimit' });
+          return;
+        }
+        showToast(t('clients.formulas.form.saved'));
+        leaveForm();
+      },
+    }),
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header
+            title={t(baseline ? 'clients.formulas.edit' : 'clients.formulas.form.newTitle')}
+            backIcon="close"
+          />
+          <PinnedAllergyBanner client={client} />
+        </>
+      }
+      footer={
+        <Button
+          label={t('clients.formulas.form.save')}
+          isDisabled={formState.isSubmitting || saving.isPending || saving.data === 'saved'}
+          onPress={submitForm}
+        />
+      }
+    >
+      {client && (
+        <ClientHeading
+          client={client}
+          subtitle={baseline ? t('clients.formulas.form.historyHint') : undefined}
+        />
+      )}
+      <FormulaFields control={control} />
+    </Screen>
+  );
+}
+
+export function FormulaEditScreen(props: ScreenProps<'FormulaEdit'>) {
+  const { formulaId } = props.route.params;
+  const formula = useFirstResult(useRecord('formula', formulaId));
+  if (formula === undefined || (formulaId && !formula)) {
+    return <RecordFallbackScreen isLoading={formula === undefined} />;
+  }
+  return <FormulaForm {...props} formula={formula} />;
+}

@@ -1,0 +1,190 @@
+import type { Visit } from '@foilio/domain/entities/clientBook';
+import { toInstant } from '@foilio/domain/time/instant';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDevice } from '../../core/device/DeviceServices';
+import { useZodForm } from '../../core/forms/useZodForm';
+import { useFirstResult } from '../../core/query/useFirstResult';
+import { useLocalQuery } from '../../core/query/useLocalQuery';
+import { useWriteMutation } from '../../core/query/useWriteMutation';
+import { useToday } from '../../core/session/useNow';
+import { useFormatters, useStylist } from '../../core/session/useStylist';
+import { ClientHeading } from '../../features/clients/ClientHeading';
+import { ClientPickerField } from '../../features/clients/ClientPickerField';
+import { useClientSummary } from '../../features/clients/useClientSummary';
+import { AmountField } from '../../features/money/AmountField';
+import {
+  readVisitDraft,
+  VISIT_DRAFT_TABLES,
+  type VisitDraft,
+  type VisitFields,
+} from '../../features/visits/visitDraft';
+import { createVisitFormSchema, toVisitFormValues } from '../../features/visits/visitForm';
+import { VisitFormulaField } from '../../features/visits/VisitFormulaField';
+import { VisitPaymentFields, VisitTotal } from '../../features/visits/VisitPaymentFields';
+import { VisitPhotosField } from '../../features/visits/VisitPhotosField';
+import { deleteVisit, saveVisit } from '../../features/visits/visits.repository';
+import { VisitServiceFields } from '../../features/visits/VisitServiceFields';
+import type { ScreenProps } from '../../navigation/routes/root.routes';
+import { Button } from '../../ui/components/Button';
+import { IconButton } from '../../ui/components/IconButton';
+import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
+import { Header } from '../../ui/layout/Header';
+import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
+import { Screen } from '../../ui/layout/Screen';
+import { Row } from '../../ui/layout/Stacks';
+import { askConfirmation } from '../../ui/overlays/confirmation';
+import { showToast } from '../../ui/overlays/toast';
+
+function getTitleKey({ visit, appointment }: VisitDraft) {
+  if (visit) return 'clients.visits.form.editTitle';
+  return appointment ? 'clients.visits.form.checkOutTitle' : 'clients.visits.form.newTitle';
+}
+
+function DeleteVisitButton({ visit, onDeleted }: { visit: Visit; onDeleted: () => void }) {
+  const { t } = useTranslation();
+  const deletion = useWriteMutation(writer => deleteVisit(writer, visit));
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('clients.visits.deleteTitle'),
+      message: t(
+        `clients.visits.${visit.appointmentId ? 'deleteCheckOutMessage' : 'deleteMessage'}`,
+      ),
+      confirmLabel: t('clients.visits.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deletion.mutate(undefined, {
+      onSuccess() {
+        showToast(t('clients.visits.deleted'));
+        onDeleted();
+      },
+    });
+  }
+
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('clients.visits.delete')}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+interface VisitLogFormProps extends Pick<ScreenProps<'VisitLog'>, 'navigation'> {
+  draft: VisitDraft;
+}
+
+function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
+  const { t } = useTranslation();
+  const { timeZone } = useStylist();
+  const { formatDateTime, formatPrice } = useFormatters();
+  const [{ decimalSeparator }] = useState(useDevice().getLocaleSettings);
+  const settings = { timeZone, decimalSeparator, today: useToday() };
+  const form = useZodForm(
+    createVisitFormSchema(draft.fields.date, settings),
+    toVisitFormValues(draft.fields, settings),
+  );
+  const { control, formState, setValue } = form;
+  const clientId = useWatch({ control, name: 'clientId' });
+  const client = useClientSummary(clientId);
+  const leaveForm = useDiscardGuard(formState.isDirty);
+  const saving = useWriteMutation((writer, fields: VisitFields) =>
+    saveVisit(writer, draft, fields, timeZone),
+  );
+  const { visit, appointment } = draft;
+
+  function changeClient(chosenClientId: string | null): void {
+    if (chosenClientId === clientId) return;
+    setValue('clientId', chosenClientId, { shouldDirty: true });
+    setValue('formulaId', null);
+    setValue('postIds', []);
+  }
+
+  async function finishSaving({ priceChargedCents, tipCents }: VisitFields): Promise<void> {
+    Keyboard.dismiss();
+    if (!appointment || !client) {
+      showToast(t('clients.visits.form.saved'));
+      leaveForm();
+      return;
+    }
+    const shouldRebook = await askConfirmation({
+      title: t('clients.visits.checkedOutTitle', { name: client.name }),
+      message: t('clients.visits.checkedOutMessage', {
+        amount: formatPrice(priceChargedCents + tipCents),
+      }),
+      confirmLabel: t('clients.card.rebook'),
+      cancelLabel: t('common.notNow'),
+    });
+    const openRebook = () =>
+      navigation.replace('AppointmentEdit', { clientId: client.id, isRebook: true });
+    leaveForm(shouldRebook ? openRebook : undefined);
+  }
+
+  const submitForm = form.handleSubmit(fields =>
+    saving.mutate(fields, { onSuccess: () => finishSaving(fields) }),
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(getTitleKey(draft))}
+          backIcon="close"
+          action={visit && <DeleteVisitButton visit={visit} onDeleted={leaveForm} />}
+        />
+      }
+      footer={
+        <Row gap="md">
+          <VisitTotal form={form} decimalSeparator={decimalSeparator} />
+          <Button
+            label={t('clients.visits.form.save')}
+            isFlexible
+            isDisabled={formState.isSubmitting || saving.isPending || saving.isSuccess}
+            onPress={submitForm}
+          />
+        </Row>
+      }
+    >
+      {appointment ? (
+        client && <ClientHeading client={client} subtitle={formatDateTime(appointment.start)} />
+      ) : (
+        <ClientPickerField
+          label={t('clients.visits.form.client')}
+          placeholder={t('common.walkIn')}
+          clientId={clientId}
+          isOptional
+          canAddClient
+          onChange={changeClient}
+        />
+      )}
+      <VisitServiceFields form={form} decimalSeparator={decimalSeparator} />
+      <VisitPaymentFields form={form} decimalSeparator={decimalSeparator} />
+      <VisitFormulaField form={form} visit={visit} />
+      <AmountField
+        control={control}
+        name="productCostCents"
+        label={t('clients.visits.form.productCost')}
+        hint={t('clients.visits.form.productCostHint')}
+      />
+      <VisitPhotosField form={form} savedPostIds={draft.fields.postIds} />
+    </Screen>
+  );
+}
+
+export function VisitLogScreen({ navigation, route }: ScreenProps<'VisitLog'>) {
+  const { clock } = useDevice();
+  const [openedAt] = useState(() => toInstant(clock.getNowMs()));
+  const draft = useFirstResult(
+    useLocalQuery({
+      queryKey: ['visitDraft', route.params, openedAt],
+      tables: VISIT_DRAFT_TABLES,
+      read: database => readVisitDraft(database, route.params ?? {}, openedAt),
+    }),
+  );
+  if (!draft) return <RecordFallbackScreen isLoading={draft === undefined} />;
+  return <VisitLogForm draft={draft} navigation={navigation} />;
+}
