@@ -32,7 +32,10 @@ function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
   const { control, handleSubmit, formState } = useZodForm(
     formulaFormSchema,
     isDuplicate
-      ? { ...initialValues, title: t('clients.formulas.duplicateTitle', { title: formula?.title }) }
+      ? {
+          ...initialValues,
+          title: t('clients.formulas.duplicateTitle', { title: initialValues.title }),
+        }
       : initialValues,
   );
   const leaveForm = useDiscardGuard(formState.isDirty);

@@ -120,7 +120,11 @@ function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
       cancelLabel: t('common.notNow'),
     });
     const openRebook = () =>
-      navigation.replace('AppointmentEdit', { clientId: client.id, isRebook: true });
+      navigation.replace('AppointmentEdit', {
+        clientId: client.id,
+        isRebook: true,
+        sourceAppointmentId: appointment.id,
+      });
     leaveForm(shouldRebook ? openRebook : undefined);
   }
 
