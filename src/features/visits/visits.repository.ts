@@ -3,6 +3,7 @@ import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { findDerivedRecord } from '../../core/database/findDerivedRecord';
 import { findRecord } from '../../core/database/readRecords';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
+import { updateAppointment } from '../appointments/saveAppointment';
 import { getFormulaContent } from '../formulas/formulas.repository';
 import { readVisitFields, type VisitDraft, type VisitFields } from './visitDraft';
 
@@ -79,10 +80,9 @@ async function checkOutAppointment(
     await updateVisit(writer, visit, await readVisitFields(writer, visit), fields, timeZone);
   else await createVisit(writer, { id, appointmentId }, fields, timeZone);
 
-  // The income is recorded even when another device has deleted the appointment meanwhile.
-  if (await findRecord(writer, 'appointment', appointmentId)) {
-    await writer.update('appointment', appointmentId, { status: 'completed' });
-  }
+  // The income stays even when the appointment was deleted, or cancelled and its time rebooked.
+  const baseline = await findRecord(writer, 'appointment', appointmentId);
+  if (baseline) await updateAppointment(writer, { baseline, changes: { status: 'completed' } });
 }
 
 /** Writes the visit and its payment. `draft` is what the form opened with. */
