@@ -3,14 +3,28 @@ export type AmountParseResult =
 
 const INVALID_FORMAT: AmountParseResult = { isValid: false, reason: 'format' };
 
-/** Digits with separators, between an optional currency symbol or code on either side. */
-const AMOUNT_PATTERN = /^[^\d.,()−–-]{0,4}([\d.,]+)[^\d.,()−–-]{0,4}$/;
-/** Groups of three digits, or Indian groups of two before the last three. */
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,]\d{2,3})*[.,]\d{3}$/;
+/** Symbols such as `€` and `CA$`, ISO codes, and the currencies that are written in letters. */
+const CURRENCY =
+  '[A-Z]{0,3}[$£¥฿\u20A0-\u20C0]|[A-Z]{3}|usd|eur|gbp|[Kk]r\\.?|Fr\\.?|Rs\\.?|R[Mp]?|zł|Kč|Ft|lei|S/';
+const AMOUNT_PATTERN = new RegExp(
+  `^(?:${CURRENCY})?\\s*([\\d.,](?:[\\d.,'’\\s]*[\\d.,])?)\\s*(?:${CURRENCY})?$`,
+);
+/** Groups of three digits, or Indian groups of two before the last three, with one separator. */
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(\D)(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
+
+/** Removes the direction marks of pasted text, and converts the output of Arabic keypads. */
+function normalizeDigits(text: string): string {
+  return text
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066B/g, '.')
+    .trim();
+}
 
 function findDecimalSeparator(digits: string, localeSeparator: string): string | undefined {
-  const separators = digits.match(/[.,]/g) ?? [];
+  const separators = digits.match(/\D/g) ?? [];
   const lastSeparator = separators.at(-1);
+  if (lastSeparator !== '.' && lastSeparator !== ',') return undefined;
   if (separators.length > 1) return separators[0] === lastSeparator ? undefined : lastSeparator;
   const isAmbiguous = GROUPED_INTEGER_PATTERN.test(digits);
   return isAmbiguous && lastSeparator !== localeSeparator ? undefined : lastSeparator;
@@ -21,17 +35,16 @@ function findDecimalSeparator(digits: string, localeSeparator: string): string |
  * `localeSeparator` is the device's decimal separator, and decides ambiguous input like `1,200`.
  */
 export function parseAmount(text: string, localeSeparator: string): AmountParseResult {
-  const digits = AMOUNT_PATTERN.exec(text.replace(/[\s'’]/g, ''))?.[1];
-  // "1.2k" must not read as 1.20.
-  if (!digits || !/\d/.test(digits) || /\d\s*[km]\s*$/i.test(text)) return INVALID_FORMAT;
+  const digits = AMOUNT_PATTERN.exec(normalizeDigits(text))?.[1];
+  if (!digits || !/\d/.test(digits)) return INVALID_FORMAT;
 
-  const separator = findDecimalSeparator(digits, localeSeparator);
+  const separator = findDecimalSeparator(digits, normalizeDigits(localeSeparator));
   const [integer = '', fraction = '', excess] = separator ? digits.split(separator) : [digits];
   const isIntegerValid = /^\d*$/.test(integer) || GROUPED_INTEGER_PATTERN.test(integer);
   if (!isIntegerValid || excess !== undefined) return INVALID_FORMAT;
   if (fraction.length > 2) return { isValid: false, reason: 'precision' };
 
-  const amountCents = Number(integer.replace(/[.,]/g, '')) * 100 + Number(fraction.padEnd(2, '0'));
+  const amountCents = Number(integer.replace(/\D/g, '')) * 100 + Number(fraction.padEnd(2, '0'));
   return { isValid: true, amountCents };
 }
 
