@@ -89,3 +89,12 @@ export async function updateSupply(
   await writer.update('supplyItem', baseline.id, fields, baseline);
   if (quantity !== baseline.quantity) await setStockCount(writer, baseline.id, quantity);
 }
+
+export interface OrderLine {
+  supply: Supply;
+  quantity: number;
+}
+
+export async function receiveOrder(writer: RecordWriter, lines: OrderLine[]): Promise<void> {
+  for (const { supply, quantity } of lines) await stepStock(writer, supply.id, quantity);
+}

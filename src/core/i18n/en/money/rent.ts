@@ -1,0 +1,45 @@
+export const rent = {
+  none: 'No chair rent',
+  rate: { week: '{{amount}} a week', month: '{{amount}} a month' },
+  segment_one: '{{count}} day of {{rate}}',
+  segment_other: '{{count}} days of {{rate}}',
+  emptyTitle: 'Do you rent your chair?',
+  emptyMessage: 'Add your rent once, and every week and month shows your profit after it.',
+  add: 'Add chair rent',
+  change: 'Change rent',
+  currentTitle: 'Your rent now',
+  currentCaption: '{{week}} this week · {{month}} this month',
+  history: 'History',
+  from: 'From {{date}}',
+  current: 'Current',
+  upcoming: 'Upcoming',
+  explanation:
+    'Rent comes out of your profit day by day, so you don’t need to log it as an expense.',
+  amount: 'Rent',
+  amountHint: 'Enter 0 if you stop paying rent.',
+  period: 'How often',
+  periods: { week: 'Weekly', month: 'Monthly' },
+  effectiveDate: 'Starting',
+  duplicateDate: 'Another rate starts on this date. Pick a different date, or edit that rate.',
+  save: 'Save rent',
+  saved: 'Rent saved',
+  delete: 'Delete rate',
+  deleteTitle: 'Delete “{{rate}}”?',
+  deleteMessage:
+    'Its days go back to the rate before it, or to no rent. That changes your profit for those days.',
+  deleted: 'Rate deleted',
+  form: {
+    first: {
+      title: 'Add chair rent',
+      note: 'Your rent comes out of your profit day by day, from the date you pick.',
+    },
+    change: {
+      title: 'Change rent',
+      note: 'The new rent counts from the date you pick. Earlier weeks and months stay as they are.',
+    },
+    edit: {
+      title: 'Edit rate',
+      note: 'This corrects every day the rate covers, past ones too. If your rent went up or down, use Change rent instead.',
+    },
+  },
+} as const;
