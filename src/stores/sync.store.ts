@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type SyncPhase = 'idle' | 'syncing' | 'failed';
+export type SyncPhase = 'idle' | 'syncing' | 'failed' | 'diskFull';
 
 interface SyncStoreState {
   phase: SyncPhase;

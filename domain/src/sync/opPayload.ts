@@ -88,3 +88,20 @@ export function applyOpPayload(entity: EntityName, fields: Payload, payload: Pay
         : mergeAllergyNotes(currentNotes, replacedAllergyNotes, allergyNotes),
   };
 }
+
+/** Returns `payload` with the values that `record` has now, after later edits. */
+export function correctOpPayload(payload: Payload, record: Payload): Payload {
+  const corrected: Payload = {};
+  for (const [field, value] of Object.entries(payload)) {
+    corrected[field] = field in record ? record[field] : value;
+  }
+  const { addedAllergyTags, removedAllergyTags }: AllergyChange = payload;
+  const { allergyTags = [] }: AllergyChange = record;
+  if (addedAllergyTags) {
+    corrected.addedAllergyTags = addedAllergyTags.filter(tag => allergyTags.includes(tag));
+  }
+  if (removedAllergyTags) {
+    corrected.removedAllergyTags = removedAllergyTags.filter(tag => !allergyTags.includes(tag));
+  }
+  return corrected;
+}

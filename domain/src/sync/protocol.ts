@@ -6,6 +6,9 @@ export const MAX_OPS_PER_REQUEST = 1000;
 export const MAX_RECORDS_PER_PAGE = 2000;
 export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 
+/** The 409 error of a cursor from a history that the server lost in a restore. */
+export const CURSOR_INVALID_CODE = 'cursor_invalid';
+
 const entityNameSchema = z.enum(ENTITY_NAMES);
 
 export const syncOpSchema = z.object({
@@ -25,6 +28,8 @@ export const syncOpSchema = z.object({
 
 export const syncRequestSchema = z.object({
   cursor: z.int().min(0).nullable().default(null),
+  /** The `commitId` that was returned with `cursor`. */
+  commitId: idSchema.nullable().default(null),
   /** Only the id is checked here, so that an invalid op is rejected alone. */
   ops: z
     .array(z.looseObject({ id: z.string().max(100) }))
@@ -49,6 +54,7 @@ export const syncResponseSchema = z.object({
     }),
   ),
   cursor: z.int(),
+  commitId: z.string().nullable(),
   hasMore: z.boolean(),
   serverTime: z.string(),
 });

@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import { accountsAndRecordsMigration } from './migrations/0001-accounts-and-records';
 import { publicPageMigration } from './migrations/0002-public-page';
 import { identitiesAndSubscriptionsMigration } from './migrations/0003-identities-and-subscriptions';
+import { syncCommitsMigration } from './migrations/0004-sync-commits';
 import { runTransaction } from './pool';
 
 /** Append only: a migration's position is its version, and a released one never changes. */
@@ -9,6 +10,7 @@ const MIGRATIONS = [
   accountsAndRecordsMigration,
   publicPageMigration,
   identitiesAndSubscriptionsMigration,
+  syncCommitsMigration,
 ];
 
 export async function migrateDatabase(pool: Pool): Promise<void> {

@@ -1,7 +1,7 @@
 import type { SyncOp } from '@foilio/domain/sync/protocol';
+import { SERVER_OWNED_STYLIST_FIELDS } from '@foilio/domain/sync/serverOwnedFields';
 import { OpRejection } from './OpRejection';
 
-const SERVER_OWNED_STYLIST_FIELDS = ['plan', 'proUntil', 'handle', 'createdAt'];
 const WRITABLE_BOOKING_REQUEST_FIELDS = ['status', 'clientId'];
 
 function findReadOnlyField({ entity, payload }: SyncOp): string | undefined {

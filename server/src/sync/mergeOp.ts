@@ -107,7 +107,7 @@ function updateRecord(record: StoredRecord, op: SyncOp): MergeResult {
 
 /** The latest write wins for each field, and a delete beats any edit. */
 export function mergeOp(record: StoredRecord | undefined, op: SyncOp): MergeResult {
-  if (record?.deleted) return { record, hasLostField: op.op === 'upsert' };
+  if (record?.deleted) return { record, hasLostField: false };
   if (op.op === 'delete') {
     return {
       record: createTombstone({ entity: op.entity, id: op.entityId }, op.createdAt),

@@ -41,15 +41,13 @@ export async function pullRecords(
   stylistId: string,
   cursor: number,
 ): Promise<RecordPage> {
-  // A cursor past the account's version means that the server was restored from a backup, so the
-  // device pulls everything again.
   const { rows } = await database.query<PageRow>({
     name: 'pullRecords',
     text: `SELECT page.*, accounts.sync_version AS account_version FROM accounts, LATERAL (
              SELECT *, sum(octet_length(payload) + $4) OVER (ORDER BY sync_version ROWS UNBOUNDED PRECEDING) AS page_bytes
              FROM (
                SELECT entity, id, payload::text, updated_at, deleted, sync_version FROM records
-               WHERE stylist_id = $1 AND sync_version > CASE WHEN $2::bigint > accounts.sync_version THEN 0 ELSE $2 END
+               WHERE stylist_id = $1 AND sync_version > $2
                ORDER BY sync_version LIMIT $3
              ) AS newer
            ) AS page

@@ -15,7 +15,7 @@ import { RecordBatch } from './RecordBatch';
 
 export interface PushResult {
   rejectedOps: RejectedOp[];
-  /** Records on which an op lost a field. The device needs their current state. */
+  /** Records on which an op lost to a later write or a delete. The device needs their current state. */
   lostRecords: RecordReference[];
 }
 
@@ -75,6 +75,9 @@ export async function pushOps(
   }
 
   await applyClientDeletions(batch, deletedClientIds);
+  for (const { op, entity, entityId: id } of ops) {
+    if (op === 'upsert' && batch.find({ entity, id })?.deleted) lostRecords.push({ entity, id });
+  }
   await batch.save();
   return { rejectedOps, lostRecords };
 }

@@ -58,6 +58,8 @@ export async function saveStoredRecords(
     text: `WITH account AS (
              UPDATE accounts SET sync_version = sync_version + $3 WHERE stylist_id = $1
              RETURNING sync_version - $3 AS previous_version
+           ), sync_commit AS (
+             INSERT INTO sync_commits (stylist_id, last_version) SELECT $1, previous_version + $3 FROM account
            )
            INSERT INTO records (stylist_id, entity, id, payload, field_timestamps, updated_at, deleted, sync_version)
            SELECT $1, entity, id, payload, "fieldTimestamps", "updatedAt", deleted, previous_version + ordinality

@@ -5,6 +5,7 @@ import type { App } from '../http/App';
 import { runAccountTransaction } from './accountTransaction';
 import { addRecordsToPage, pullRecords } from './pullRecords';
 import { pushOps, type PushResult } from './pushOps';
+import { assertCursorValid, findCommitId } from './syncCommits';
 
 const EMPTY_PUSH_RESULT: PushResult = { rejectedOps: [], lostRecords: [] };
 
@@ -12,6 +13,9 @@ export function registerSyncRoutes(app: App, { pool, clock }: ServerDependencies
   const options = { bodyLimit: MAX_SYNC_BODY_BYTES, schema: { body: syncRequestSchema } };
 
   app.post('/sync', options, async ({ stylistId, body }, reply) => {
+    const cursor = body.cursor ?? 0;
+    await assertCursorValid(pool, stylistId, cursor, body.commitId);
+
     const { rejectedOps, lostRecords } =
       body.ops.length === 0
         ? EMPTY_PUSH_RESULT
@@ -19,7 +23,8 @@ export function registerSyncRoutes(app: App, { pool, clock }: ServerDependencies
             pushOps(transaction, body.ops),
           );
 
-    const page = await pullRecords(pool, stylistId, body.cursor ?? 0);
+    const page = await pullRecords(pool, stylistId, cursor);
+    const commitId = await findCommitId(pool, stylistId, page.cursor);
     await addRecordsToPage(pool, stylistId, [...lostRecords, ...body.reloadRecords], page);
 
     const recordsJson = [...page.recordJsonByKey.values()].join(',');
@@ -27,7 +32,8 @@ export function registerSyncRoutes(app: App, { pool, clock }: ServerDependencies
       .type('application/json')
       .send(
         `{"rejectedOps":${JSON.stringify(rejectedOps)},"records":[${recordsJson}],` +
-          `"cursor":${page.cursor},"hasMore":${page.hasMore},"serverTime":"${toInstant(clock.getNowMs())}"}`,
+          `"cursor":${page.cursor},"commitId":${JSON.stringify(commitId)},` +
+          `"hasMore":${page.hasMore},"serverTime":"${toInstant(clock.getNowMs())}"}`,
       );
   });
 }

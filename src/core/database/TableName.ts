@@ -1,4 +1,4 @@
 import type { EntityName } from '@foilio/domain/entities/entities';
 
-/** The tables whose changes are reported to queries. */
-export type TableName = EntityName | 'syncOp' | 'localValue';
+/** The tables whose changes are reported to queries. `syncState` is one row of `localValue`. */
+export type TableName = EntityName | 'syncOp' | 'syncState' | 'localValue';

@@ -104,7 +104,7 @@ export async function openAccountSession(
     synchronize: () =>
       syncMutex.runExclusive(async () => {
         for (let isComplete = false; !isComplete;) {
-          const result = await exchangePage({ database, clock, sendRequest });
+          const result = await exchangePage({ database, clock, createUuid, sendRequest });
           emitChange({ tables: result.changedTables, origin: 'sync' });
           isComplete = result.isComplete;
         }

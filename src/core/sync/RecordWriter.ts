@@ -18,7 +18,8 @@ import { getRecord } from '../database/readRecords';
 import type { TableName } from '../database/TableName';
 import { deleteRows, upsertRows } from '../database/writeRows';
 import type { SqlRow, SqlValue } from '../device/storage.types';
-import { correctFailedOps, deleteRecordOps, enqueueOps, type NewOp } from './opQueue';
+import { requeueFailedOps } from './failedOps';
+import { deleteRecordOps, enqueueOps, type NewOp } from './opQueue';
 
 interface CreateOptions {
   /** A derived id. The default is random. */
@@ -142,7 +143,7 @@ export class RecordWriter implements SqlExecutor {
     const updatedRecord = { ...applyOpPayload(entity, record, payload), updatedAt };
     assertCrossFieldRules(entity, record.id, updatedRecord);
     await upsertRows(this.transaction, entity, [updatedRecord]);
-    await correctFailedOps(this.transaction, entity, record.id, payload);
+    await requeueFailedOps(this.transaction, { entity, id: record.id });
     await this.enqueue(entity, [this.createOp(entity, record.id, payload, updatedAt)]);
     return updatedRecord;
   }

@@ -1,53 +1,28 @@
 import { ENTITY_NAMES, type EntityName, type Payload } from '@foilio/domain/entities/entities';
 import { applyOpPayload } from '@foilio/domain/sync/opPayload';
-import { getRecordKey, type SyncRecord } from '@foilio/domain/sync/protocol';
+import type { SyncRecord } from '@foilio/domain/sync/protocol';
 import type { SqlExecutor } from '../database/Database';
-import { findRecord } from '../database/readRecords';
 import { deleteRows, upsertRows } from '../database/writeRows';
-import {
-  deleteRecordOps,
-  enqueueOps,
-  RECORD_DELETED_CODE,
-  selectOps,
-  type QueuedOp,
-} from './opQueue';
+import { selectOps, type QueuedOp } from './opQueue';
+import { keepOverriddenCopies } from './overriddenCopies';
 
-/** A device cannot create these as new records, so it keeps no copy of them. */
-const UNRESTORABLE_ENTITIES: EntityName[] = ['bookingRequest', 'supplyAdjustment'];
-
-function groupOpsByRecord(ops: QueuedOp[]): Map<string, QueuedOp[]> {
-  const opsByKey = new Map<string, QueuedOp[]>();
+function groupOpsByRecordId(ops: QueuedOp[]): Map<string, QueuedOp[]> {
+  const opsByRecordId = new Map<string, QueuedOp[]>();
   for (const op of ops) {
-    const key = getRecordKey(op.entity, op.entityId);
-    opsByKey.set(key, [...(opsByKey.get(key) ?? []), op]);
+    opsByRecordId.set(op.entityId, [...(opsByRecordId.get(op.entityId) ?? []), op]);
   }
-  return opsByKey;
+  return opsByRecordId;
 }
 
-function applyUnsentOps(
-  { entity, id, payload, updatedAt }: SyncRecord,
-  unsentOps: QueuedOp[],
-): Payload {
-  let fields = payload;
-  let latestUpdatedAt = updatedAt;
+/** Returns null when one of `unsentOps` deletes the record. */
+function applyUnsentOps(record: SyncRecord, unsentOps: QueuedOp[] = []): Payload | null {
+  let { payload: fields, updatedAt } = record;
   for (const op of unsentOps) {
-    fields = applyOpPayload(entity, fields, op.payload);
-    if (op.createdAt > latestUpdatedAt) latestUpdatedAt = op.createdAt;
+    if (op.op === 'delete') return null;
+    fields = applyOpPayload(record.entity, fields, op.payload);
+    if (op.createdAt > updatedAt) updatedAt = op.createdAt;
   }
-  return { ...fields, id, updatedAt: latestUpdatedAt };
-}
-
-/** Replaces the ops that a delete overrode with one failed op that holds the local copy. */
-async function keepOverriddenCopy(transaction: SqlExecutor, overriddenOp: QueuedOp): Promise<void> {
-  const { entity, entityId } = overriddenOp;
-  const localRecord = await findRecord(transaction, entity, entityId);
-  if (!localRecord) return;
-  await deleteRecordOps(transaction, entity, entityId);
-  if (UNRESTORABLE_ENTITIES.includes(entity)) return;
-  const { id, updatedAt, ...payload } = localRecord;
-  await enqueueOps(transaction, [
-    { ...overriddenOp, payload, isCreate: false, errorCode: RECORD_DELETED_CODE },
-  ]);
+  return { ...fields, id: record.id, updatedAt };
 }
 
 /**
@@ -60,30 +35,27 @@ export async function applyPulledRecords(
   sentOps: QueuedOp[],
 ): Promise<EntityName[]> {
   if (records.length === 0) return [];
-  const unsentOpsByKey = groupOpsByRecord(
-    await selectOps(transaction, 'syncOp WHERE entityId IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(records.map(record => record.id)),
-    ]),
+  const unsentOps = await selectOps(
+    transaction,
+    'syncOp WHERE entityId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(records.map(record => record.id))],
   );
-  const sentOpsByKey = groupOpsByRecord(sentOps);
-  const changedEntities = ENTITY_NAMES.filter(entity =>
-    records.some(record => record.entity === entity),
-  );
+  const deletedRecords = records.filter(record => record.deleted);
+  await keepOverriddenCopies(transaction, deletedRecords, [...sentOps, ...unsentOps]);
 
+  const changedEntities = [...new Set(records.map(record => record.entity))].filter(entity =>
+    // A newer server can send entities that this version has no table for.
+    ENTITY_NAMES.includes(entity),
+  );
   for (const entity of changedEntities) {
-    const liveRecords: Payload[] = [];
-    const deletedIds: string[] = [];
-    for (const record of records.filter(candidate => candidate.entity === entity)) {
-      const key = getRecordKey(entity, record.id);
-      const unsentOps = unsentOpsByKey.get(key) ?? [];
-      if (record.deleted) {
-        const overriddenOp = unsentOps[0] ?? sentOpsByKey.get(key)?.[0];
-        if (overriddenOp) await keepOverriddenCopy(transaction, overriddenOp);
-        deletedIds.push(record.id);
-      } else if (!unsentOps.some(({ op }) => op === 'delete')) {
-        liveRecords.push(applyUnsentOps(record, unsentOps));
-      }
-    }
+    const opsByRecordId = groupOpsByRecordId(unsentOps.filter(op => op.entity === entity));
+    const liveRecords = records
+      .filter(record => record.entity === entity && !record.deleted)
+      .map(record => applyUnsentOps(record, opsByRecordId.get(record.id)))
+      .filter(fields => fields !== null);
+    const deletedIds = deletedRecords
+      .filter(record => record.entity === entity)
+      .map(record => record.id);
     await upsertRows(transaction, entity, liveRecords);
     await deleteRows(transaction, entity, deletedIds);
   }

@@ -13,6 +13,10 @@ const OP_ENVELOPE_BYTES = 220;
 /** Leaves room for the rest of the request. */
 const MAX_BATCH_BYTES = MAX_SYNC_BODY_BYTES - 256 * 1024;
 
+/** Ops on a record whose create failed wait with it. */
+const SENDABLE_OPS = `syncOp WHERE errorCode IS NULL
+  AND entityId NOT IN (SELECT entityId FROM syncOp WHERE errorCode IS NOT NULL AND isCreate)`;
+
 /** The error code of the local copy of a record that was deleted on another device. */
 export const RECORD_DELETED_CODE = 'record_deleted';
 
@@ -60,18 +64,18 @@ export async function selectOps(
   return rows.map(row => ({ ...row, payload: JSON.parse(row.payload) as Payload }));
 }
 
-/** The next batch to send. Ops on a record whose create failed wait with it. */
+/** The next batch to send, within the limits of one request. */
 export function listSendableOps(database: SqlExecutor): Promise<QueuedOp[]> {
   return selectOps(
     database,
-    `(SELECT *, sum(length(CAST(payload AS BLOB)) + ?) OVER (ORDER BY sequence) AS batchBytes FROM (
-        SELECT * FROM syncOp AS candidate WHERE errorCode IS NULL AND NOT EXISTS (
-          SELECT 1 FROM syncOp WHERE entityId = candidate.entityId AND entity = candidate.entity
-            AND isCreate AND errorCode IS NOT NULL
-        ) ORDER BY sequence LIMIT ?
-      )) WHERE batchBytes <= ?`,
+    `(SELECT *, sum(length(CAST(payload AS BLOB)) + ?) OVER (ORDER BY sequence) AS batchBytes
+      FROM (SELECT * FROM ${SENDABLE_OPS} ORDER BY sequence LIMIT ?)) WHERE batchBytes <= ?`,
     [OP_ENVELOPE_BYTES, MAX_OPS_PER_REQUEST, MAX_BATCH_BYTES],
   );
+}
+
+export async function hasSendableOps(database: SqlExecutor): Promise<boolean> {
+  return (await database.query(`SELECT 1 FROM ${SENDABLE_OPS} LIMIT 1`)).length > 0;
 }
 
 export async function deleteRecordOps(
@@ -92,33 +96,9 @@ export async function deleteOps(transaction: SqlExecutor, ops: QueuedOp[]): Prom
   ]);
 }
 
-export async function countFailedAttempt(transaction: SqlExecutor, ops: QueuedOp[]): Promise<void> {
+export async function incrementAttempts(transaction: SqlExecutor, ops: QueuedOp[]): Promise<void> {
   await transaction.query(
     'UPDATE syncOp SET attempts = attempts + 1 WHERE sequence IN (SELECT value FROM json_each(?))',
     [JSON.stringify(ops.map(op => op.sequence))],
   );
-}
-
-/** An edit corrects the record's failed ops with its new values and queues them again. */
-export async function correctFailedOps(
-  transaction: SqlExecutor,
-  entity: EntityName,
-  entityId: string,
-  correctedFields: Payload,
-): Promise<void> {
-  const failedOps = await selectOps(
-    transaction,
-    'syncOp WHERE entityId = ? AND entity = ? AND errorCode IS NOT NULL',
-    [entityId, entity],
-  );
-  for (const { sequence, payload } of failedOps) {
-    const entries = Object.entries(payload).map(([field, value]) => [
-      field,
-      field in correctedFields ? correctedFields[field] : value,
-    ]);
-    await transaction.query(
-      'UPDATE syncOp SET payload = ?, errorCode = NULL, errorMessage = NULL WHERE sequence = ?',
-      [JSON.stringify(Object.fromEntries(entries)), sequence],
-    );
-  }
 }

@@ -1,6 +1,7 @@
 import { getRetryDelayMs } from '@foilio/domain/sync/backoff';
 import { SECOND_MS } from '@foilio/domain/time/durations';
 import { ApiError } from '../../core/api/apiClient';
+import { isDiskFullError } from '../../core/database/Database';
 import type { DeviceServices } from '../../core/device/DeviceServices';
 import type { AccountSession } from '../../core/session/AccountSession';
 import type { SyncPhase } from '../../stores/sync.store';
@@ -43,6 +44,7 @@ export function startSyncScheduler({
   async function runSync(): Promise<void> {
     clearTimeout(timer);
     onPhaseChange('syncing');
+    let finalPhase: SyncPhase = 'idle';
     try {
       do {
         isRerunRequested = false;
@@ -51,11 +53,12 @@ export function startSyncScheduler({
       failureCount = 0;
     } catch (error) {
       failureCount++;
+      finalPhase = error instanceof Error && isDiskFullError(error) ? 'diskFull' : 'failed';
       if (!isStopped && error instanceof ApiError && error.status === 401) onUnauthorized(error);
     }
     activeRun = undefined;
     if (isStopped) return;
-    onPhaseChange(failureCount === 0 ? 'idle' : 'failed');
+    onPhaseChange(finalPhase);
     scheduleNextRun(failureCount === 0 ? FOREGROUND_INTERVAL_MS : getRetryDelayMs(failureCount));
   }
 

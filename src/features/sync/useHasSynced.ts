@@ -5,8 +5,7 @@ import { readSyncState } from '../../core/sync/syncState';
 export function useHasSynced(): boolean | undefined {
   return useLocalQuery({
     queryKey: ['hasSynced'],
-    // Every pulled page that holds a record reports a change to syncOp.
-    tables: ['syncOp'],
+    tables: ['syncState'],
     read: async database => (await readSyncState(database)).lastSyncedAt !== null,
   });
 }

@@ -14,6 +14,7 @@ export const syncStatements = [
     isCreate INTEGER NOT NULL, attempts INTEGER NOT NULL DEFAULT 0, errorCode TEXT, errorMessage TEXT
   )`,
   'CREATE INDEX syncOpByRecord ON syncOp (entityId)',
+  'CREATE INDEX failedSyncOpByRecord ON syncOp (entityId) WHERE errorCode IS NOT NULL',
   'CREATE TABLE tombstone (entity TEXT, id TEXT, PRIMARY KEY (entity, id)) WITHOUT ROWID',
   'CREATE TABLE pendingReload (entity TEXT, id TEXT, PRIMARY KEY (entity, id)) WITHOUT ROWID',
   'CREATE TABLE localValue (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID',
