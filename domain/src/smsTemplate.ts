@@ -52,7 +52,9 @@ export function insertPlaceholder(
   { start, end }: { start: number; end: number },
 ): { template: string; cursorIndex: number } {
   const precedingText = template.slice(0, start);
-  const separator = /[^\s(“"]$/.test(precedingText) ? ' ' : '';
-  const head = `${precedingText}${separator}{${placeholder}}`;
-  return { template: head + template.slice(end), cursorIndex: head.length };
+  const followingText = template.slice(end);
+  const leadingSpace = /[^\s(]$/.test(precedingText) ? ' ' : '';
+  const trailingSpace = /^[^\s.,!?)]/.test(followingText) ? ' ' : '';
+  const head = `${precedingText}${leadingSpace}{${placeholder}}`;
+  return { template: head + trailingSpace + followingText, cursorIndex: head.length };
 }

@@ -16,11 +16,11 @@ test('a working day', async ({ phone, capture, themeId }) => {
   await phone.launch(await createAccount({ themeId, hasSalonData: true }));
   await expect(phone.getText('Later today')).toBeVisible();
   await capture('morning');
+  await phone.getText('Due back').evaluate(heading => heading.scrollIntoView());
+  await capture('follow-ups');
   await phone.tap('Add something new');
   await capture('add-sheet');
   await phone.tap('Close');
-  await phone.getText('Due back').evaluate(heading => heading.scrollIntoView());
-  await capture('follow-ups');
 
   await phone.tap(/Remind tomorrow’s clients/);
   await capture('reminders');
@@ -29,9 +29,13 @@ test('a working day', async ({ phone, capture, themeId }) => {
   await capture('reminders-progress');
   await phone.tap('Back');
 
+  await phone.setNow('2027-04-13T15:40:00Z');
+  await phone.getText('Juniper Hair').scrollIntoViewIfNeeded();
+  await expect(phone.getText(/processing now/)).toBeVisible();
+  await capture('processing');
+
   await phone.setNow('2027-04-13T18:20:00Z');
   await phone.changeSettings({ isOnline: false });
-  await phone.getText('Juniper Hair').scrollIntoViewIfNeeded();
   await expect(phone.getText('Still to check out')).toBeVisible();
   await capture('afternoon-offline');
 });
@@ -91,7 +95,11 @@ test('booking requests', async ({ phone, capture, themeId }) => {
 test('services, hours and texts', async ({ phone, capture, themeId }) => {
   const account = await createAccount({ themeId, hasSalonData: true });
   await pushRecord(account, 'service', { name: LONG_SERVICE, durationMin: 300, isPublic: false });
-  await pushRecord(account, 'timeOff', { title: 'Vacation', start: '2027-05-24T05:00:00Z', end: '2027-05-31T05:00:00Z' });
+  await pushRecord(account, 'timeOff', {
+    title: 'Vacation',
+    start: '2027-05-24T05:00:00Z',
+    end: '2027-05-31T05:00:00Z',
+  });
   await phone.launch(account);
   await openFromMore(phone, 'Services');
   await capture('services');
@@ -117,7 +125,10 @@ test('services, hours and texts', async ({ phone, capture, themeId }) => {
 });
 
 test('long content and conflicts', async ({ phone, capture, themeId }) => {
-  const account = await createAccount({ themeId, businessName: 'The Gilded Shears Hair and Color Studio' });
+  const account = await createAccount({
+    themeId,
+    businessName: 'The Gilded Shears Hair and Color Studio',
+  });
   const client = { name: LONG_NAME, phone: '+17735550142', allergyTags: ['PPD', 'latex'] };
   await pushBooking(account, client, '2027-04-13T15:00:00Z', LONG_SERVICE);
   await pushBooking(account, { name: 'Theo Park' }, '2027-04-13T15:30:00Z');

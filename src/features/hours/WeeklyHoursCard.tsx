@@ -14,6 +14,7 @@ export function WeeklyHoursCard({ onPressDay }: { onPressDay: (weekday: number) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { workingHours, weekStartsOn, uses24HourClock } = useStylist();
+  const closedText = t(workingHours.length > 0 ? 'today.hours.closed' : 'today.hours.notSet');
 
   return (
     <Card variant="list">
@@ -22,7 +23,7 @@ export function WeeklyHoursCard({ onPressDay }: { onPressDay: (weekday: number) 
           formatLocalTimeRange(range, uses24HourClock),
         );
         const isOpen = rangeTexts.length > 0;
-        const hoursText = isOpen ? rangeTexts.join('\n') : t('today.hours.closed');
+        const hoursText = isOpen ? rangeTexts.join('\n') : closedText;
         return (
           <Touchable
             key={weekday}

@@ -1,9 +1,13 @@
-import { findProcessingAppointment, type Agenda } from '@foilio/domain/scheduling/agenda';
+import {
+  findProcessingAppointment,
+  getAppointmentPhase,
+  type Agenda,
+} from '@foilio/domain/scheduling/agenda';
 import { getFirstName } from '@foilio/domain/text';
 import { addDays, type LocalDate } from '@foilio/domain/time/localDate';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../core/session/useNow';
+import { useNow, useToday } from '../../core/session/useNow';
 import { Badge } from '../../ui/components/Badge';
 import { IconButton } from '../../ui/components/IconButton';
 import { IconCircle } from '../../ui/components/IconCircle';
@@ -71,15 +75,18 @@ export function RemainingSection({
   birthdayClientIds,
 }: RemainingSectionProps) {
   const { t } = useTranslation();
+  const now = useNow();
   const calendarAction = useCalendarAction(useToday());
   const candidates = featured ? [featured, ...remaining] : remaining;
 
-  function getSubtitle(appointment: AppointmentWithClient): string {
+  function getTimingNote(appointment: AppointmentWithClient): string | undefined {
+    const phase = getAppointmentPhase(appointment, now);
+    if (phase === 'processing' || phase === 'inProgress') return t(`today.agenda.${phase}`);
     const processing = findProcessingAppointment(appointment, candidates);
-    const gapNote =
+    return (
       processing &&
-      t('today.agenda.duringGap', { firstName: getFirstName(getClientName(processing)) });
-    return [appointment.service, gapNote].filter(Boolean).join(' · ');
+      t('today.agenda.duringGap', { firstName: getFirstName(getClientName(processing)) })
+    );
   }
 
   return (
@@ -88,7 +95,7 @@ export function RemainingSection({
         <AppointmentRow
           key={appointment.id}
           appointment={appointment}
-          subtitle={getSubtitle(appointment)}
+          subtitle={[appointment.service, getTimingNote(appointment)].filter(Boolean).join(' · ')}
           trailing={
             birthdayClientIds.includes(appointment.clientId) && (
               <Badge icon="cake-variant" label={t('today.agenda.birthday')} />

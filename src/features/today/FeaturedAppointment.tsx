@@ -79,27 +79,20 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
         <ClientPortrait appointment={appointment} />
         <View style={styles.text}>
           <PhaseLabel appointment={appointment} />
-          <View style={styles.wrappingRow}>
-            <Text variant="title" color="onHero" numberOfLines={2} style={styles.shrinking}>
+          <View style={styles.nameRow}>
+            <Text variant="title" color="onHero" numberOfLines={2} style={styles.name}>
               {getClientName(appointment)}
             </Text>
             <AllergyBadge client={client} />
           </View>
-          <View style={styles.wrappingRow}>
-            {service ? (
-              <Text
-                variant="caption"
-                color="onHeroMuted"
-                numberOfLines={2}
-                style={styles.shrinking}
-              >
-                {service}
-              </Text>
-            ) : null}
-            <Text variant="caption" color="onHeroMuted">
-              {formatTimeRange(start, durationMin)}
+          {service ? (
+            <Text variant="caption" color="onHeroMuted" numberOfLines={2}>
+              {service}
             </Text>
-          </View>
+          ) : null}
+          <Text variant="caption" color="onHeroMuted">
+            {formatTimeRange(start, durationMin)}
+          </Text>
         </View>
       </Touchable>
       <Row align="stretch">
@@ -137,11 +130,11 @@ const styles = StyleSheet.create({
     backgroundColor: overlayColors.heroSurface,
   },
   text: { flex: 1, gap: 2 },
-  wrappingRow: {
+  nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  shrinking: { flexShrink: 1 },
+  name: { flexShrink: 1 },
 });

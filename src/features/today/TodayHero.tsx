@@ -13,6 +13,8 @@ import { ActionSheet, type SheetAction } from '../../ui/overlays/ActionSheet';
 import { createStyles } from '../../ui/theme';
 import { overlayColors, radii, spacing } from '../../ui/tokens';
 
+const MAX_DISPLAY_NAME_LENGTH = 18;
+
 function AddButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -72,7 +74,12 @@ export function TodayHero({ children }: { children: ReactNode }) {
           <Text variant="overline" color="heroAccent">
             {formatLocalDate(useToday(), 'dddd, MMMM D')}
           </Text>
-          <Text variant="display" color="onHero" role="heading" numberOfLines={2}>
+          <Text
+            variant={businessName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+            color="onHero"
+            role="heading"
+            numberOfLines={2}
+          >
             {businessName}
           </Text>
         </View>
@@ -92,7 +99,7 @@ const useStyles = createStyles(colors => ({
     borderBottomRightRadius: radii.hero,
     backgroundColor: colors.hero,
   },
-  heading: { flex: 1 },
+  heading: { flex: 1, gap: 2 },
   card: {
     minHeight: 164,
     justifyContent: 'center',

@@ -39,7 +39,7 @@ export const today = {
     finishedMessage_other: '{{count}} clients checked out today.',
     loadingTitle: 'Loading your book',
     loadingMessage: 'Your clients and appointments are on their way to this phone.',
-    interruptedTitle: 'Your book hasn’t loaded yet',
+    interruptedTitle: 'Waiting for your book',
     interruptedMessage: 'It needs a connection the first time. After that, it works offline.',
   },
   tiles: {
@@ -58,6 +58,8 @@ export const today = {
     tomorrowEmptyAction: 'Share your link to fill the day',
     calendar: 'Calendar',
     checkOutLabel: 'Check out {{name}}',
+    processing: 'processing now',
+    inProgress: 'here now',
     duringGap: 'while {{firstName}} processes',
     birthday: 'Birthday',
   },

@@ -2,9 +2,10 @@ export const hours = {
   title: 'Working hours',
   intro: 'Your public page only offers these times. You can still book outside them yourself.',
   closed: 'Closed',
+  notSet: 'Not set',
   empty: {
     title: 'No hours yet.',
-    message: 'Set them and your page offers real open times instead of any time at all.',
+    message: 'Set them, and your page offers only your open times.',
     action: 'Set my hours',
   },
   notice: {

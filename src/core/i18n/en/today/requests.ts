@@ -42,7 +42,7 @@ export const requests = {
   restored: 'Moved back to pending',
   declinedSheet: {
     title: 'Request declined',
-    message: 'Let {{firstName}} know. You can edit the text before it goes.',
+    message: 'Let {{firstName}} know. You can edit the text first.',
   },
   notification: {
     title_one: 'New booking request',
