@@ -1,4 +1,4 @@
-import { dragBlock } from '../e2e/support/calendarActions';
+import { dragBlock, openCalendarView } from '../e2e/support/calendarActions';
 import { createAccount, pushRecord } from '../e2e/support/serverApi';
 import { test } from './fixtures';
 
@@ -11,9 +11,9 @@ test('a busy calendar', async ({ phone, page, capture, themeId }) => {
   await page.mouse.up();
   await capture('drag-conflict');
   await phone.tap('Close');
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openCalendarView(phone, 'Week');
   await capture('week');
-  await page.getByRole('tab', { name: 'Month' }).click();
+  await openCalendarView(phone, 'Month');
   await capture('month');
 
   await phone.tap(/^10:00 AM.*Maya Chen/);
@@ -34,18 +34,18 @@ test('a busy calendar', async ({ phone, page, capture, themeId }) => {
   await capture('conflict');
 });
 
-test('an empty calendar', async ({ phone, page, capture, themeId }) => {
+test('an empty calendar', async ({ phone, capture, themeId }) => {
   await phone.launch(await createAccount({ themeId }));
   await phone.openTab('Calendar');
   await capture('empty-day');
-  await page.getByRole('tab', { name: 'Month' }).click();
+  await openCalendarView(phone, 'Month');
   await capture('empty-month');
   await phone.tap('Add appointment');
   await phone.tap('Save appointment');
   await capture('form-error');
 });
 
-test('overlaps, long names and cancellations', async ({ phone, page, capture, themeId }) => {
+test('overlaps, long names and cancellations', async ({ phone, capture, themeId }) => {
   const account = await createAccount({ themeId });
   const clientId = await pushRecord(account, 'client', {
     name: 'Alexandria Montgomery-Featherstonehaugh',
@@ -82,6 +82,6 @@ test('overlaps, long names and cancellations', async ({ phone, page, capture, th
   await phone.tap('Back');
   await phone.tap('Next day');
   await capture('overnight');
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openCalendarView(phone, 'Week');
   await capture('week-time-off');
 });

@@ -1,4 +1,5 @@
 import { isActiveAppointment } from '@foilio/domain/scheduling/conflicts';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../core/session/useStylist';
@@ -9,6 +10,7 @@ import { useAppointmentDetail } from '../../features/appointments/detail/useAppo
 import { getClientName } from '../../features/appointments/getClientName';
 import { useAppointmentUpdate } from '../../features/appointments/useAppointmentUpdate';
 import { AllergyBanner } from '../../features/clients/AllergyBanner';
+import { LastFormulaSheet } from '../../features/formulas/LastFormulaSheet';
 import { SendConfirmationButton } from '../../features/messages/SendConfirmationButton';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Banner } from '../../ui/components/Banner';
@@ -27,8 +29,10 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
   const { appointmentId } = route.params;
   const detail = useAppointmentDetail(appointmentId);
   const { applyUpdate, conflictSheet } = useAppointmentUpdate();
-  const [areActionsVisible, setAreActionsVisible] = useState(false);
-  if (!detail) return <RecordFallbackScreen isLoading={detail === undefined} />;
+  const [openSheet, setOpenSheet] = useState<'actions' | 'formula' | null>(null);
+  const isFocused = useIsFocused();
+  // After a delete the screen slides away, and must not announce a missing record meanwhile.
+  if (!detail) return <RecordFallbackScreen isLoading={detail === undefined || !isFocused} />;
 
   const { appointment, visitId, overlap } = detail;
   const { client, clientId } = appointment;
@@ -64,7 +68,7 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
             <IconButton
               icon="dots-horizontal"
               label={t('common.moreActions')}
-              onPress={() => setAreActionsVisible(true)}
+              onPress={() => setOpenSheet('actions')}
             />
           }
         />
@@ -86,6 +90,14 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
       )}
       {client && <AppointmentClientCard client={client} />}
       <AppointmentSummaryCard appointment={appointment} />
+      {appointment.note ? (
+        <Card>
+          <Text variant="overline" color="textMuted">
+            {t('appointments.form.note')}
+          </Text>
+          <Text selectable>{appointment.note}</Text>
+        </Card>
+      ) : null}
       {appointment.status === 'booked' && (
         <SendConfirmationButton appointment={appointment} client={client} />
       )}
@@ -111,18 +123,21 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
           }
         />
       </Row>
-      {appointment.note ? (
-        <Card>
-          <Text variant="overline" color="textMuted">
-            {t('appointments.form.note')}
-          </Text>
-          <Text selectable>{appointment.note}</Text>
-        </Card>
-      ) : null}
+      <Button
+        label={t('appointments.detail.lastFormula')}
+        icon="flask-outline"
+        variant="secondary"
+        onPress={() => setOpenSheet('formula')}
+      />
+      <LastFormulaSheet
+        clientId={clientId}
+        isVisible={openSheet === 'formula'}
+        onClose={() => setOpenSheet(null)}
+      />
       <AppointmentActionSheet
         detail={detail}
-        isVisible={areActionsVisible}
-        onClose={() => setAreActionsVisible(false)}
+        isVisible={openSheet === 'actions'}
+        onClose={() => setOpenSheet(null)}
         onChangeStatus={status => applyUpdate(appointment, { status })}
       />
       {conflictSheet}

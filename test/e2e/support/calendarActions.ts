@@ -21,3 +21,7 @@ export async function dragBlock(
   await expect(phone.page.getByText(liftedTime, { exact: true }).visible()).toBeVisible();
   await phone.page.mouse.move(x + 12 + offset.x, y + 12 + offset.y, { steps: 8 });
 }
+
+export function openCalendarView(phone: Phone, name: 'Day' | 'Week' | 'Month'): Promise<void> {
+  return phone.page.getByRole('tab', { name, exact: true }).click();
+}

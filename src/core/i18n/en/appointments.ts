@@ -46,6 +46,7 @@ export const appointments = {
     canStillBook: 'You can still book it.',
     note: 'Note',
     notePlaceholder: 'Only you see this',
+    chooseOpenTime: 'Choose an open time to save.',
     save: 'Save appointment',
   },
   repeat: {
@@ -64,6 +65,7 @@ export const appointments = {
   },
   request: {
     heading: 'Booking request',
+    expired: 'The time they asked for has passed, so your next open time is filled in.',
     samePhone: 'Clients with this number',
     newClient: 'New client',
     newClientNamed: 'New client: {{name}}',
@@ -81,6 +83,7 @@ export const appointments = {
     viewVisit: 'View visit',
     restore: 'Restore appointment',
     rebook: 'Rebook',
+    lastFormula: 'Last formula',
   },
   calendar: {
     views: { day: 'Day', week: 'Week', month: 'Month' },

@@ -8,6 +8,7 @@ import { useZodForm } from '../../../core/forms/useZodForm';
 import { useWriteMutation } from '../../../core/query/useWriteMutation';
 import { useFormatters, useStylist } from '../../../core/session/useStylist';
 import { Button } from '../../../ui/components/Button';
+import { Text } from '../../../ui/components/Text';
 import { FormTextField } from '../../../ui/forms/FormTextField';
 import { useDiscardGuard } from '../../../ui/forms/useDiscardGuard';
 import { Header } from '../../../ui/layout/Header';
@@ -54,7 +55,8 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
   const isSaved = save.data?.outcome === 'saved';
   const check = isSaved ? null : latestCheck;
   const repeatStarts = check?.repeatPlan?.starts ?? [];
-  const isBlocked = start === null || Boolean(check?.conflict) || (recurrence && !isCurrent);
+  const isUnavailable = start === null || Boolean(check?.conflict);
+  const isPlanningRepeats = recurrence !== null && !isCurrent;
 
   function setStart(local: LocalDateTime): void {
     setValue('date', local.date, { shouldDirty: true });
@@ -89,17 +91,25 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
     <Screen
       header={<Header title={t(`appointments.form.titles.${draft.mode}`)} backIcon="close" />}
       footer={
-        <Button
-          label={t('appointments.form.save')}
-          isDisabled={isBlocked || save.isPending || isSaved}
-          onPress={submitForm}
-        />
+        <>
+          {isUnavailable && (
+            <Text variant="caption" color="textMuted" isCentered>
+              {t('appointments.form.chooseOpenTime')}
+            </Text>
+          )}
+          <Button
+            label={t('appointments.form.save')}
+            isDisabled={isUnavailable || isPlanningRepeats || save.isPending || isSaved}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {draft.mode === 'accept' ? (
         <RequestFields
           {...clientProps}
           request={draft.request}
+          isExpired={draft.isExpired}
           suggestedClients={draft.suggestedClients}
         />
       ) : (

@@ -2,6 +2,7 @@ import type { BookingRequest } from '@foilio/domain/entities/scheduling';
 import { formatPhone } from '@foilio/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { useFormatters, useStylist } from '../../../core/session/useStylist';
+import { Banner } from '../../../ui/components/Banner';
 import { Card } from '../../../ui/components/Card';
 import { Text } from '../../../ui/components/Text';
 import { ChoiceField } from '../../../ui/forms/ChoiceField';
@@ -11,6 +12,8 @@ import type { ClientSummary } from '../../clients/clientSummary';
 
 interface RequestFieldsProps {
   request: BookingRequest;
+  /** The preferred start has passed. */
+  isExpired: boolean;
   suggestedClients: readonly ClientSummary[];
   /** Null adds the visitor as a new client. */
   clientId: string | null;
@@ -18,7 +21,12 @@ interface RequestFieldsProps {
 }
 
 /** The request as the visitor sent it, and the choice of the client to book it for. */
-export function RequestFields({ request, suggestedClients, ...clientProps }: RequestFieldsProps) {
+export function RequestFields({
+  request,
+  isExpired,
+  suggestedClients,
+  ...clientProps
+}: RequestFieldsProps) {
   const { t } = useTranslation();
   const { country } = useStylist();
   const { formatDateTime } = useFormatters();
@@ -39,6 +47,13 @@ export function RequestFields({ request, suggestedClients, ...clientProps }: Req
           {request.message ? <Text color="onHeroMuted">{`“${request.message}”`}</Text> : null}
         </Column>
       </Card>
+      {isExpired && (
+        <Banner
+          tone="warning"
+          icon="clock-alert-outline"
+          message={t('appointments.request.expired')}
+        />
+      )}
       <ClientPickerField
         {...clientProps}
         label={t('appointments.form.client')}

@@ -40,7 +40,12 @@ export type AppointmentDraft = { values: AppointmentFormValues } & (
   | { mode: 'create' }
   | { mode: 'edit'; appointment: Appointment }
   | { mode: 'rebook'; rebookOptions: RebookOptions }
-  | { mode: 'accept'; request: BookingRequest; suggestedClients: ClientSummary[] }
+  | {
+      mode: 'accept';
+      request: BookingRequest;
+      isExpired: boolean;
+      suggestedClients: ClientSummary[];
+    }
 );
 
 interface DraftContext {
@@ -118,9 +123,10 @@ async function loadRebookDraft(
 }
 
 async function loadAcceptDraft(
-  { database, settings }: DraftContext,
+  context: DraftContext,
   bookingRequestId: string,
 ): Promise<AppointmentDraft | null> {
+  const { database, settings, now } = context;
   const request = await findRecord(database, 'bookingRequest', bookingRequestId);
   if (!request) return null;
   const service = request.serviceId && (await findRecord(database, 'service', request.serviceId));
@@ -132,11 +138,14 @@ async function loadAcceptDraft(
   const values = {
     ...BLANK_VALUES,
     ...(service ? getServiceValues(service) : { service: request.service }),
-    ...toLocalDateTime(request.preferredStart, settings.timeZone),
     clientId: namesake?.id ?? null,
     note: request.message,
   };
-  return { mode: 'accept', request, suggestedClients, values };
+  const isExpired = request.preferredStart < now;
+  const local = isExpired
+    ? await findDefaultStart(context, values.timing)
+    : toLocalDateTime(request.preferredStart, settings.timeZone);
+  return { mode: 'accept', request, isExpired, suggestedClients, values: { ...values, ...local } };
 }
 
 /** Returns null when the appointment or booking request that `params` names does not exist. */

@@ -57,12 +57,11 @@ export function AppointmentBlock({ entry, columnIndex, geometry, onMove }: Appoi
   };
   const gapFrame = gapSpan && getSpanFrame(gapSpan, geometry);
   const gapTop = gapFrame ? gapFrame.top - spanFrame.top : frame.height;
-  const timeText = formatTimeRange(appointment.start, appointment.durationMin);
   const labelParts = [
     getClientName(appointment),
     appointment.service,
     columnCount > 1 && formatDate(appointment.start),
-    timeText,
+    formatTimeRange(appointment.start, appointment.durationMin),
     client && hasAllergy(client) && t('appointments.calendar.allergy'),
     hasOverlap && t('appointments.calendar.overlap'),
     status === 'completed' && t('appointments.status.completed'),
@@ -90,12 +89,7 @@ export function AppointmentBlock({ entry, columnIndex, geometry, onMove }: Appoi
             {gapFrame && (
               <ProcessingStripes top={gapTop} width={frame.width} height={gapFrame.height} />
             )}
-            <AppointmentLabel
-              entry={entry}
-              timeText={timeText}
-              width={frame.width}
-              height={gapTop}
-            />
+            <AppointmentLabel entry={entry} width={frame.width} height={gapTop} />
           </Touchable>
           {gapFrame && columnCount === 1 && status === 'booked' && (
             <ProcessingGapButton

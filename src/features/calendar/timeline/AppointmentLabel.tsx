@@ -1,6 +1,7 @@
 import { getFirstName } from '@foilio/domain/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormatters } from '../../../core/session/useStylist';
 import { Icon } from '../../../ui/components/Icon';
 import { Text } from '../../../ui/components/Text';
 import { getClientName } from '../../appointments/getClientName';
@@ -16,18 +17,18 @@ const TWO_LINE_HEIGHT = 40;
 
 interface AppointmentLabelProps {
   entry: PositionedEntry;
-  timeText: string;
   width: number;
   /** The height above the processing gap, or of the whole block. */
   height: number;
 }
 
 /** Shows as much as fits. The block's accessibility label always has all of it. */
-export function AppointmentLabel({ entry, timeText, width, height }: AppointmentLabelProps) {
+export function AppointmentLabel({ entry, width, height }: AppointmentLabelProps) {
   const { t } = useTranslation();
+  const { formatTimeRange } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const { appointment, isNested, hasOverlap } = entry;
-  const { client, service, status } = appointment;
+  const { client, service, status, start, durationMin } = appointment;
   const name = getClientName(appointment);
   const color = isNested ? 'onPrimary' : 'text';
   const mutedColor = isNested ? 'onPrimary' : 'textMuted';
@@ -66,6 +67,8 @@ export function AppointmentLabel({ entry, timeText, width, height }: Appointment
     );
   }
 
+  // The hour axis already says AM or PM.
+  const timeText = formatTimeRange(start, durationMin).replace(/ [AP]M/g, '');
   const details = [hasOverlap && t('appointments.calendar.overlap'), service, timeText];
   const detailLineCount = height >= (TWO_LINE_HEIGHT + 24) * fontScale ? 2 : 1;
   return (

@@ -1,11 +1,13 @@
-import type { TimeOff } from '@foilio/domain/entities/scheduling';
+import { MAX_DURATION_MIN, type TimeOff } from '@foilio/domain/entities/scheduling';
 import {
   getAppointmentRange,
   getProcessingRange,
   isActiveAppointment,
 } from '@foilio/domain/scheduling/conflicts';
 import { findOverlappingPairs } from '@foilio/domain/scheduling/overlaps';
+import { addMinutes } from '@foilio/domain/time/instant';
 import type { LocalDate } from '@foilio/domain/time/localDate';
+import { toInstantRange } from '@foilio/domain/time/timeZone';
 import type { AppointmentWithClient } from '../../appointments/appointments.repository';
 import type { Schedule } from '../calendar.repository';
 import { containsSpan, getDaySpan, hasSpanOverlap, type DaySpan } from './daySpans';
@@ -86,7 +88,11 @@ function positionEntries(entries: DayEntry[], lane: Lane, isNested: boolean): Po
 
 /** Leaves out cancelled and no-show appointments, whose time is available again. */
 export function createDayLayout(date: LocalDate, schedule: Schedule, timeZone: string): DayLayout {
+  const day = toInstantRange({ firstDate: date, lastDate: date }, timeZone);
+  // Comparing instants first spares the zone conversions for the rest of the week.
+  const earliestStart = addMinutes(day.start, -MAX_DURATION_MIN);
   const entries = schedule.appointments
+    .filter(({ start }) => start > earliestStart && start < day.end)
     .filter(isActiveAppointment)
     .flatMap(appointment => {
       const span = getDaySpan(getAppointmentRange(appointment), date, timeZone);

@@ -13,10 +13,12 @@ export function getFocusMinute(
   now: LocalDateTime,
 ): number {
   const openingMinutes = workingHours.map(({ start }) => toMinuteOfDay(start));
-  // An appointment that runs in from the previous night would pull a whole week up to midnight.
-  const startMinutes = layouts
-    .flatMap(({ entries }) => entries.map(({ span }) => span.startMinute))
-    .filter(startMinute => layouts.length === 1 || startMinute > 0);
+  const allStartMinutes = layouts.flatMap(({ entries }) =>
+    entries.map(({ span }) => span.startMinute),
+  );
+  // An appointment that runs in from the previous night counts only when it is the only one.
+  const startMinutes =
+    allStartMinutes.length > 1 ? allStartMinutes.filter(minute => minute > 0) : allStartMinutes;
   const openingMinute =
     openingMinutes.length > 0 ? Math.min(...openingMinutes) : DEFAULT_OPENING_MINUTE;
 
