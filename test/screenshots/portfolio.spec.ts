@@ -4,7 +4,12 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import type { Phone } from '../e2e/support/Phone';
 import { pushPublishedPost, takePhoto } from '../e2e/support/posts';
-import { createAccount, getServerUrl, pushRecord } from '../e2e/support/serverApi';
+import {
+  createAccount,
+  getServerUrl,
+  listServerRecords,
+  pushRecord,
+} from '../e2e/support/serverApi';
 import { test } from './fixtures';
 
 const LAYOUTS = ['Side by side', 'Split', 'Stacked', 'Inset', 'Prints', 'Cover'];
@@ -115,6 +120,35 @@ test('photos on another phone', async ({ phone, capture, themeId }) => {
   await phone.tap('Lookbook');
   await saveExport(phone, 'Share PDF', 'lookbook-after-only.pdf');
   await capture('lookbook-skipped');
+});
+
+test('lookbook of 200 posts', async ({ phone, themeId }) => {
+  test.skip(test.info().project.name !== 'phone', 'The PDF does not depend on the viewport');
+  const account = await createAccount({ plan: 'pro', themeId });
+  await pushPublishedPost(account, { caption: LONG_CAPTION, tags: ['Red', 'Correction'] });
+  const [{ id, ...post }] = await listServerRecords(account, 'post');
+  for (let index = 1; index < 200; index++) await pushRecord(account, 'post', post);
+  await phone.launch(account);
+  await phone.openTab('Portfolio');
+  await phone.tap('Lookbook');
+  await expect(phone.getButton('Share PDF')).toBeVisible({ timeout: 240_000 });
+  await saveExport(phone, 'Share PDF', 'lookbook-200-posts.pdf');
+});
+
+test('empty Studio and Lookbook', async ({ phone, capture, themeId }) => {
+  await phone.launch(await createAccount({ themeId }));
+  await phone.openTab('More');
+  await phone.tap(/Studio/);
+  await capture('studio-empty');
+  await phone.tap('Back');
+  await phone.openTab('Portfolio');
+  await phone.tap('Lookbook');
+  await phone.tap('Close');
+  await capture('lookbook-locked');
+  await phone.tap('Unlock with Pro');
+  await phone.tap('Start Pro');
+  await expect(phone.getText('No public looks yet')).toBeVisible();
+  await capture('lookbook-empty');
 });
 
 test('Studio exports', async ({ phone, capture, themeId }) => {

@@ -5,6 +5,7 @@ import { html, type SafeHtml } from '@foilio/domain/html';
 import { getInitials } from '@foilio/domain/text';
 import { i18n } from '../../core/i18n/i18n';
 import type { PhotoSide } from '../photos/photoReference';
+import { isCaptionTitle } from '../posts/isCaptionTitle';
 import { formatDisplayUrl } from '../shareLink/publicPageUrl';
 import type { LookbookLayout } from './lookbookLayout';
 
@@ -53,7 +54,7 @@ function renderPost({ caption, tags, beforeImage, afterImage }: LookbookPost): S
     <div class="photos">
       ${beforeImage && renderPhoto(beforeImage, 'before')} ${renderPhoto(afterImage, 'after')}
     </div>
-    <h2 class="clamped">${caption}</h2>
+    <h2 class="${isCaptionTitle(caption) ? 'clamped' : 'clamped long-caption'}">${caption}</h2>
     <p class="muted single-line">${tags.join(' · ')}</p>
   </article>`;
 }
@@ -96,7 +97,7 @@ function renderBusinessPage(content: LookbookContent): SafeHtml {
     <div class="about">
       <h2 class="clamped">${stylist.businessName}</h2>
       <p>${stylist.bio}</p>
-      <p class="muted">${stylist.location}</p>
+      <p class="muted">@${stylist.handle}${stylist.location && ` · ${stylist.location}`}</p>
       ${services.length > 0 && renderServices(content)}
     </div>
     <div class="hero booking">

@@ -31,6 +31,7 @@ export function buildLookbookCss(colors: ThemeColors): string {
     .spacious h2 { font-size: 2.6cqw; }
     .compact { grid-template: repeat(3, 35.5cqw) / repeat(2, 43cqw); justify-content: center; font-size: 1.5cqw; }
     .compact h2 { font-size: 2cqw; }
+    .posts .long-caption { font: 400 0.88em/1.3 Inter, sans-serif; -webkit-line-clamp: 4; }
     footer { display: flex; justify-content: space-between; gap: 4cqw; padding: 0 5cqw 3.5cqw; font-size: 1.4cqw; white-space: nowrap; }
 
     .about { flex: 1; min-height: 0; display: flex; flex-direction: column; justify-content: center; gap: 1.6cqw; padding: 5cqw 11cqw; overflow: hidden; }

@@ -38,7 +38,7 @@ export function MetricsCard({ title, metrics, isHero }: MetricsCardProps) {
               {t('portfolio.metrics.value', { value: metrics[name] })}
             </Text>
             <Text variant="caption" color={isHero ? 'onHeroMuted' : 'textMuted'}>
-              {t(`portfolio.metrics.labels.${name}`)}
+              {t(`portfolio.metrics.labels.${name}`, { count: metrics[name] })}
             </Text>
           </View>
         ))}

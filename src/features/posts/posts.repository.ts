@@ -1,6 +1,6 @@
 import type { Post } from '@foilio/domain/entities/post';
 import type { SqlExecutor } from '../../core/database/Database';
-import { listRecords } from '../../core/database/readRecords';
+import { countRecords, listRecords } from '../../core/database/readRecords';
 import type { Page } from '../../core/query/usePagedQuery';
 import type { RecordChanges, RecordWriter } from '../../core/sync/RecordWriter';
 import { PHOTO_SIDES } from '../photos/photoReference';
@@ -25,6 +25,10 @@ export function listPosts(
 
 export function listPublicPosts(database: SqlExecutor): Promise<Post[]> {
   return listRecords(database, 'post', 'WHERE isPublic ORDER BY createdAt DESC');
+}
+
+export function countPublicPosts(database: SqlExecutor): Promise<number> {
+  return countRecords(database, 'post', 'WHERE isPublic');
 }
 
 /** Most used first. */

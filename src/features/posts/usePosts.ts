@@ -1,7 +1,7 @@
 import { countRecords } from '../../core/database/readRecords';
 import { useLocalQuery } from '../../core/query/useLocalQuery';
 import { usePagedQuery } from '../../core/query/usePagedQuery';
-import { listPosts, listPostTags, listPublicPosts } from './posts.repository';
+import { countPublicPosts, listPosts, listPostTags } from './posts.repository';
 
 export function usePosts(tag: string | null = null) {
   return usePagedQuery({
@@ -11,8 +11,8 @@ export function usePosts(tag: string | null = null) {
   });
 }
 
-export function usePublicPosts() {
-  return useLocalQuery({ queryKey: ['publicPosts'], tables: ['post'], read: listPublicPosts });
+export function usePublicPostCount() {
+  return useLocalQuery({ queryKey: ['publicPostCount'], tables: ['post'], read: countPublicPosts });
 }
 
 export function usePostTags() {

@@ -7,7 +7,7 @@ import { useStylist } from '../../core/session/useStylist';
 import { Text } from '../../ui/components/Text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
-import { BusinessLogo } from '../logo/BusinessLogo';
+import { CapturableLogo } from '../logo/CapturableLogo';
 
 export const QR_CARD_SIZE_PX = { width: 1080, height: 1350 };
 
@@ -31,7 +31,7 @@ export function QrCard({ url, width, ref }: QrCardProps) {
     <View accessible role="img" aria-label={t('portfolio.shareLink.qrLabel')} style={styles.frame}>
       <View ref={ref} collapsable={false} style={[styles.card, { width, height }]}>
         <View style={styles.textGroup}>
-          <BusinessLogo size={width * 0.15} />
+          <CapturableLogo size={width * 0.15} />
           <Text variant="title" color="onHero" allowFontScaling={false} numberOfLines={1}>
             {businessName}
           </Text>

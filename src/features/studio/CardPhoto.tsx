@@ -21,15 +21,17 @@ interface CardPhotoProps {
   uri: string;
   /** Labels the photo. */
   side?: PhotoSide;
+  /** Moves the label to the bottom, where it does not cover the hair in a small photo. */
+  isInset?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function CardPhoto({ uri, side, style }: CardPhotoProps) {
+export function CardPhoto({ uri, side, isInset, style }: CardPhotoProps) {
   return (
     <View style={[styles.photo, style]}>
       <CardImage uri={uri} />
       {side && (
-        <View style={styles.labelPosition}>
+        <View style={isInset ? styles.bottomLabel : styles.topLabel}>
           <SideLabel side={side} />
         </View>
       )}
@@ -39,7 +41,8 @@ export function CardPhoto({ uri, side, style }: CardPhotoProps) {
 
 const styles = StyleSheet.create({
   photo: { overflow: 'hidden' },
-  labelPosition: { position: 'absolute', top: toPoints(24), left: toPoints(24) },
+  topLabel: { position: 'absolute', top: toPoints(24), left: toPoints(24) },
+  bottomLabel: { position: 'absolute', bottom: toPoints(12), alignSelf: 'center' },
   label: {
     paddingHorizontal: toPoints(28),
     paddingVertical: toPoints(11),

@@ -8,7 +8,7 @@ import type { Lookbook } from '../../features/lookbook/createLookbook';
 import { LookbookProgressView } from '../../features/lookbook/LookbookProgressView';
 import { useLookbook } from '../../features/lookbook/useLookbook';
 import { useIsPro } from '../../features/plan/useIsPro';
-import { usePublicPosts } from '../../features/posts/usePosts';
+import { usePublicPostCount } from '../../features/posts/usePosts';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
@@ -76,16 +76,16 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const [wasOpenedOnFreePlan] = useState(!isPro);
-  const publicPosts = usePublicPosts();
+  const publicPostCount = usePublicPostCount();
 
   useEffect(() => {
     if (wasOpenedOnFreePlan) navigation.navigate('Upsell', { reason: 'lookbook' });
   }, [wasOpenedOnFreePlan, navigation]);
 
-  if (isPro && publicPosts?.length) return <LookbookBuilder />;
+  if (isPro && publicPostCount) return <LookbookBuilder />;
   return (
     <Screen header={<Header title={t('portfolio.lookbook.title')} />}>
-      {publicPosts && (
+      {publicPostCount !== undefined && (
         <EmptyState
           icon="book-open-page-variant-outline"
           sideIcons={['image-outline', 'qrcode']}

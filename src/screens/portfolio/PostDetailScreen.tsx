@@ -18,6 +18,7 @@ import { MetricsCard } from '../../features/portfolioMetrics/MetricsCard';
 import { getPostMetrics } from '../../features/portfolioMetrics/portfolioMetrics.repository';
 import { usePortfolioMetrics } from '../../features/portfolioMetrics/usePortfolioMetrics';
 import { BeforeAfterSlider } from '../../features/posts/BeforeAfterSlider';
+import { isCaptionTitle } from '../../features/posts/isCaptionTitle';
 import { PostLinks } from '../../features/posts/PostLinks';
 import { PostMenu } from '../../features/posts/PostMenu';
 import { PublicSwitch } from '../../features/posts/PublicSwitch';
@@ -78,7 +79,9 @@ function PostDetail({ post }: { post: Post }) {
         )}
       </View>
       <Column gap="xs">
-        <Text variant="title">{post.caption || t('portfolio.untitledPost')}</Text>
+        <Text variant={isCaptionTitle(post.caption) ? 'title' : 'body'}>
+          {post.caption || t('portfolio.untitledPost')}
+        </Text>
         <Row gap="xs" style={styles.tags}>
           {post.tags.map(tag => (
             <Badge key={tag} label={tag} />

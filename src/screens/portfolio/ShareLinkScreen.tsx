@@ -1,4 +1,3 @@
-import { isPostPublished } from '@foilio/domain/entities/post';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { useWindowDimensions, type View } from 'react-native';
 import { useDevice } from '../../core/device/DeviceServices';
 import { useSession } from '../../core/session/useSession';
 import { useStylist } from '../../core/session/useStylist';
-import { usePublicPosts } from '../../features/posts/usePosts';
+import { usePublicPostCount } from '../../features/posts/usePosts';
 import {
   formatDisplayUrl,
   getPublicPageUrl,
@@ -36,7 +35,7 @@ export function ShareLinkScreen({ navigation }: ScreenProps<'ShareLink'>) {
   const session = useSession();
   const { handle } = useStylist();
   const contentWidth = useWindowDimensions().width - 2 * useGutter();
-  const isPageEmpty = usePublicPosts()?.some(isPostPublished) === false;
+  const isPageEmpty = usePublicPostCount() === 0;
   const qrCardRef = useRef<View>(null);
   const url = getPublicPageUrl(configuration.serverUrl, handle);
 

@@ -29,7 +29,7 @@ import { Column } from '../../ui/layout/Stacks';
 import { useGutter } from '../../ui/layout/useGutter';
 import { spacing } from '../../ui/tokens';
 
-const PREVIEW_SHARE_OF_WINDOW_HEIGHT = 0.52;
+const PREVIEW_SHARE_OF_WINDOW_HEIGHT = 0.5;
 const DEFAULT_OPTIONS: CardOptions = { format: 'post', showsLogo: true, showsHandle: true };
 
 function StudioEditor({ post, onSelectPost }: { post: Post; onSelectPost: (id: string) => void }) {

@@ -34,7 +34,7 @@ export function CoverLayout({ content }: { content: CardContent }) {
         <CardPhoto uri={afterUri} style={[styles.photos, archStyle]} />
         {beforeUri !== null && (
           <View style={styles.insetFrame}>
-            <CardPhoto uri={beforeUri} side="before" style={styles.inset} />
+            <CardPhoto uri={beforeUri} side="before" isInset style={styles.inset} />
           </View>
         )}
       </View>

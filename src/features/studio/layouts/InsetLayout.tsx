@@ -15,7 +15,7 @@ export function InsetLayout({ content }: { content: CardContent }) {
       <View style={[styles.overlay, getSafePadding(format)]}>
         {beforeUri !== null && (
           <View style={styles.insetFrame}>
-            <CardPhoto uri={beforeUri} side="before" style={styles.inset} />
+            <CardPhoto uri={beforeUri} side="before" isInset style={styles.inset} />
           </View>
         )}
         <CardBrand content={content} surface="photo" />

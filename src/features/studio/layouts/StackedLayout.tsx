@@ -4,17 +4,19 @@ import { createStyles } from '../../../ui/theme';
 import type { PhotoSide } from '../../photos/photoReference';
 import { CardBrand } from '../CardBrand';
 import type { CardContent } from '../CardContent';
-import { toPoints } from '../cardFormats';
+import { toPoints, type CardFormat } from '../cardFormats';
 import { CardPhoto } from '../CardPhoto';
 import { CardText } from '../CardText';
 import { getSafePadding } from './safeArea';
 
-function PhotoRow({ uri, side }: { uri: string; side: PhotoSide }) {
+const PHOTO_WIDTHS_PX = { square: 420, post: 500, story: 560 };
+
+function PhotoRow({ uri, side, format }: { uri: string; side: PhotoSide; format: CardFormat }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.row, side === 'after' && styles.reversedRow]}>
-      <CardPhoto uri={uri} style={styles.photo} />
+      <CardPhoto uri={uri} style={[styles.photo, { width: toPoints(PHOTO_WIDTHS_PX[format]) }]} />
       <View style={styles.label}>
         <CardText variant="title" color={side === 'after' ? 'accentText' : 'text'} sizePx={96}>
           {t(`portfolio.photo.${side}`)}
@@ -31,11 +33,11 @@ export function StackedLayout({ content }: { content: CardContent }) {
   return (
     <View style={[styles.card, getSafePadding(format)]}>
       {beforeUri === null ? (
-        <CardPhoto uri={afterUri} style={styles.photo} />
+        <CardPhoto uri={afterUri} style={[styles.row, styles.photo]} />
       ) : (
         <>
-          <PhotoRow uri={beforeUri} side="before" />
-          <PhotoRow uri={afterUri} side="after" />
+          <PhotoRow uri={beforeUri} side="before" format={format} />
+          <PhotoRow uri={afterUri} side="after" format={format} />
         </>
       )}
       <CardBrand content={content} surface="page" />
@@ -47,7 +49,7 @@ const useStyles = createStyles(colors => ({
   card: { flex: 1, gap: toPoints(24), backgroundColor: colors.surface },
   row: { flex: 1, flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
-  photo: { flex: 1, borderRadius: toPoints(32) },
-  label: { width: '46%', alignItems: 'center', justifyContent: 'center', gap: toPoints(16) },
+  photo: { borderRadius: toPoints(32) },
+  label: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: toPoints(16) },
   rule: { width: toPoints(96), height: toPoints(6), backgroundColor: colors.accent },
 }));
