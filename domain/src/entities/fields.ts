@@ -9,6 +9,8 @@ export const MAX_AMOUNT_CENTS = 99_999_999_999;
 // eslint-disable-next-line no-control-regex
 export const STORABLE_TEXT_PATTERN = /^[^\u0000\ud800-\udfff]*$/u;
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
+/** UTC with milliseconds needs no conversion, which is the slowest step of validating a record. */
+const INSTANT_SUFFIX_PATTERN = /\.\d{3}Z$/;
 
 export function createTextSchema(maxLength: number) {
   return z.string().max(maxLength).regex(STORABLE_TEXT_PATTERN);
@@ -34,4 +36,4 @@ export const localTimeSchema = z.iso.time({ precision: -1 });
 export const instantSchema = z.iso
   .datetime({ offset: true })
   .regex(SUPPORTED_YEAR_PATTERN)
-  .transform(text => new Date(text).toISOString());
+  .transform(text => (INSTANT_SUFFIX_PATTERN.test(text) ? text : new Date(text).toISOString()));

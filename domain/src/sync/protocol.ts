@@ -30,6 +30,8 @@ export const syncRequestSchema = z.object({
   cursor: z.int().min(0).nullable().default(null),
   /** The `commitId` that was returned with `cursor`. */
   commitId: idSchema.nullable().default(null),
+  /** Lets the server leave out the records that `ops` create, which the device already has. */
+  skipsCreatedRecords: z.boolean().default(false),
   /** Only the id is checked here, so that an invalid op is rejected alone. */
   ops: z
     .array(z.looseObject({ id: z.string().max(100) }))

@@ -10,9 +10,8 @@ export class RecordBatch {
   constructor(readonly transaction: AccountTransaction) {}
 
   async load(references: RecordReference[]): Promise<void> {
-    const missingReferences = references.filter(reference => !this.find(reference));
     const { client, stylistId } = this.transaction;
-    this.add(await loadStoredRecords(client, stylistId, missingReferences));
+    this.add(await loadStoredRecords(client, stylistId, references));
   }
 
   /** Keeps the in-memory version of a record that the batch already holds. */
@@ -30,6 +29,10 @@ export class RecordBatch {
     return [...this.recordsByKey.values()];
   }
 
+  listChanged(): StoredRecord[] {
+    return [...this.changedRecordsByKey.values()];
+  }
+
   replace(record: StoredRecord): void {
     const key = getRecordKey(record.entity, record.id);
     this.recordsByKey.set(key, record);
@@ -37,6 +40,6 @@ export class RecordBatch {
   }
 
   save(): Promise<void> {
-    return saveStoredRecords(this.transaction, [...this.changedRecordsByKey.values()]);
+    return saveStoredRecords(this.transaction, this.listChanged());
   }
 }

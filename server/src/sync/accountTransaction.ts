@@ -5,6 +5,8 @@ import { runTransaction } from '../database/pool';
 export interface AccountTransaction {
   client: PoolClient;
   stylistId: string;
+  /** The account's version when the transaction began. */
+  initialVersion: number;
 }
 
 /**
@@ -17,12 +19,12 @@ export function runAccountTransaction<Result>(
   callback: (transaction: AccountTransaction) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(pool, async client => {
-    const { rowCount } = await client.query({
+    const { rows } = await client.query<{ sync_version: string }>({
       name: 'lockAccount',
-      text: 'SELECT 1 FROM accounts WHERE stylist_id = $1 FOR NO KEY UPDATE',
+      text: 'SELECT sync_version FROM accounts WHERE stylist_id = $1 FOR NO KEY UPDATE',
       values: [stylistId],
     });
-    if (rowCount === 0) throw createAccountDeletedError();
-    return callback({ client, stylistId });
+    if (!rows[0]) throw createAccountDeletedError();
+    return callback({ client, stylistId, initialVersion: Number(rows[0].sync_version) });
   });
 }

@@ -1,7 +1,12 @@
 import { CLIENT_DELETION_RULES } from '@foilio/domain/sync/clientDeletion';
 import { isSameValue } from '@foilio/domain/sync/opPayload';
 import type { RecordBatch } from './RecordBatch';
-import { createTombstone, loadReferencingRecords, type StoredRecord } from './storedRecords';
+import {
+  createTombstone,
+  listDeletedClientIds,
+  loadReferencingRecords,
+  type StoredRecord,
+} from './storedRecords';
 
 function findClientReference({ entity, payload }: StoredRecord) {
   const rule = CLIENT_DELETION_RULES.find(candidate => candidate.entity === entity);
@@ -30,10 +35,13 @@ export async function applyClientDeletions(
     return reference ? [{ record, ...reference }] : [];
   });
   const clientIds = new Set(references.map(({ clientId }) => clientId));
-  await batch.load([...clientIds].map(id => ({ entity: 'client', id })));
+  const allDeletedClientIds = new Set([
+    ...deletedClientIds,
+    ...(await listDeletedClientIds(batch.transaction, [...clientIds])),
+  ]);
 
   for (const { record, clientId, effect } of references) {
-    if (!batch.find({ entity: 'client', id: clientId })?.deleted) continue;
+    if (!allDeletedClientIds.has(clientId)) continue;
     const updatedRecord =
       effect === 'delete'
         ? createTombstone(record, record.updatedAt)

@@ -1,3 +1,4 @@
+import { isSameValue } from '@foilio/domain/sync/opPayload';
 import {
   getRecordKey,
   syncOpSchema,
@@ -12,11 +13,14 @@ import { assertOpAllowed } from './assertOpAllowed';
 import { mergeOp } from './mergeOp';
 import { OpRejection } from './OpRejection';
 import { RecordBatch } from './RecordBatch';
+import type { StoredRecord } from './storedRecords';
 
 export interface PushResult {
   rejectedOps: RejectedOp[];
   /** Records on which an op lost to a later write or a delete. The device needs their current state. */
   lostRecords: RecordReference[];
+  /** The account's version before and after the push, when it only created records as sent. */
+  createdVersions?: { before: number; after: number };
 }
 
 function toRejectedOp(id: string, error: unknown): RejectedOp {
@@ -43,6 +47,11 @@ function parseOps(rawOps: { id: string }[]): { ops: SyncOp[]; rejectedOps: Rejec
   return { ops, rejectedOps };
 }
 
+/** False when the server filled in a default or normalized a value. */
+function isStoredAsSent({ payload }: StoredRecord, op: SyncOp): boolean {
+  return Object.keys(payload).every(field => isSameValue(payload[field], op.payload[field]));
+}
+
 export async function pushOps(
   transaction: AccountTransaction,
   rawOps: { id: string }[],
@@ -52,6 +61,7 @@ export async function pushOps(
   await batch.load(ops.map(op => ({ entity: op.entity, id: op.entityId })));
 
   const lostRecords: RecordReference[] = [];
+  const recordsCreatedAsSent = new Set<StoredRecord>();
   const deletedClientIds: string[] = [];
   const rejectedCreateKeys = new Set<string>();
   for (const op of ops) {
@@ -67,6 +77,7 @@ export async function pushOps(
       if (hasLostField) lostRecords.push(record);
       if (record === storedRecord) continue;
       batch.replace(record);
+      if (!storedRecord && isStoredAsSent(record, op)) recordsCreatedAsSent.add(record);
       if (record.entity === 'client' && record.deleted) deletedClientIds.push(record.id);
     } catch (error) {
       rejectedOps.push(toRejectedOp(op.id, error));
@@ -79,5 +90,15 @@ export async function pushOps(
     if (op === 'upsert' && batch.find({ entity, id })?.deleted) lostRecords.push({ entity, id });
   }
   await batch.save();
-  return { rejectedOps, lostRecords };
+
+  const changedRecords = batch.listChanged();
+  if (!changedRecords.every(record => recordsCreatedAsSent.has(record))) {
+    return { rejectedOps, lostRecords };
+  }
+  const before = transaction.initialVersion;
+  return {
+    rejectedOps,
+    lostRecords,
+    createdVersions: { before, after: before + changedRecords.length },
+  };
 }

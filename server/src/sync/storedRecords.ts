@@ -47,6 +47,21 @@ export async function loadReferencingRecords(
   return rows;
 }
 
+export async function listDeletedClientIds(
+  { client, stylistId }: AccountTransaction,
+  clientIds: string[],
+): Promise<string[]> {
+  if (clientIds.length === 0) return [];
+  const { rows } = await client.query<{ id: string }>({
+    name: 'listDeletedClientIds',
+    text: `SELECT id FROM unnest($2::uuid[]) AS key (id) WHERE (
+             SELECT deleted FROM records WHERE stylist_id = $1 AND entity = 'client' AND id = key.id
+           )`,
+    values: [stylistId, clientIds],
+  });
+  return rows.map(({ id }) => id);
+}
+
 /** Gives each record the account's next version, in array order. */
 export async function saveStoredRecords(
   { client, stylistId }: AccountTransaction,

@@ -16,14 +16,19 @@ export function registerSyncRoutes(app: App, { pool, clock }: ServerDependencies
     const cursor = body.cursor ?? 0;
     await assertCursorValid(pool, stylistId, cursor, body.commitId);
 
-    const { rejectedOps, lostRecords } =
+    const { rejectedOps, lostRecords, createdVersions } =
       body.ops.length === 0
         ? EMPTY_PUSH_RESULT
         : await runAccountTransaction(pool, stylistId, transaction =>
             pushOps(transaction, body.ops),
           );
 
-    const page = await pullRecords(pool, stylistId, cursor);
+    const canSkipCreated = body.skipsCreatedRecords && createdVersions?.before === cursor;
+    const page = await pullRecords(
+      pool,
+      stylistId,
+      canSkipCreated ? createdVersions.after : cursor,
+    );
     const commitId = await findCommitId(pool, stylistId, page.cursor);
     await addRecordsToPage(pool, stylistId, [...lostRecords, ...body.reloadRecords], page);
 

@@ -102,8 +102,13 @@ export async function exchangePage(dependencies: SyncDependencies): Promise<Exch
 
   let response: SyncResponse;
   try {
-    const { cursor, commitId } = state;
-    response = await sendRequest({ cursor, commitId, ops: ops.map(toSyncOp), reloadRecords });
+    response = await sendRequest({
+      cursor: state.cursor,
+      commitId: state.commitId,
+      skipsCreatedRecords: true,
+      ops: ops.map(toSyncOp),
+      reloadRecords,
+    });
   } catch (error) {
     if (getApiErrorCode(error) === CURSOR_INVALID_CODE) return restartSync(dependencies, state);
     if (ops.length > 0) {

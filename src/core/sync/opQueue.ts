@@ -29,7 +29,6 @@ export interface QueuedOp extends SyncOp {
   sequence: number;
   isCreate: 0 | 1;
   errorCode: string | null;
-  errorMessage: string | null;
 }
 
 export function enqueueOps(transaction: SqlExecutor, ops: NewOp[]): Promise<void> {
@@ -50,28 +49,39 @@ export function enqueueOps(transaction: SqlExecutor, ops: NewOp[]): Promise<void
   );
 }
 
-/** `source` is the `syncOp` table with optional conditions, or a subquery with its columns. */
+type OpRow = Omit<QueuedOp, 'payload'> & { payload: string };
+
+const OP_COLUMNS = 'sequence, id, entity, entityId, op, payload, createdAt, isCreate, errorCode';
+
+function parseOpRow(row: OpRow): QueuedOp {
+  return { ...row, payload: JSON.parse(row.payload) as Payload };
+}
+
+/** `source` is the `syncOp` table with optional conditions. */
 export async function selectOps(
   database: SqlExecutor,
   source: string,
   parameters: SqlValue[] = [],
 ): Promise<QueuedOp[]> {
-  const rows = await database.query<Omit<QueuedOp, 'payload'> & { payload: string }>(
-    `SELECT sequence, id, entity, entityId, op, payload, createdAt, isCreate, errorCode, errorMessage
-     FROM ${source} ORDER BY sequence`,
-    parameters,
-  );
-  return rows.map(row => ({ ...row, payload: JSON.parse(row.payload) as Payload }));
+  const sql = `SELECT ${OP_COLUMNS} FROM ${source} ORDER BY sequence`;
+  return (await database.query<OpRow>(sql, parameters)).map(parseOpRow);
 }
 
 /** The next batch to send, within the limits of one request. */
-export function listSendableOps(database: SqlExecutor): Promise<QueuedOp[]> {
-  return selectOps(
-    database,
-    `(SELECT *, sum(length(CAST(payload AS BLOB)) + ?) OVER (ORDER BY sequence) AS batchBytes
-      FROM (SELECT * FROM ${SENDABLE_OPS} ORDER BY sequence LIMIT ?)) WHERE batchBytes <= ?`,
-    [OP_ENVELOPE_BYTES, MAX_OPS_PER_REQUEST, MAX_BATCH_BYTES],
+export async function listSendableOps(database: SqlExecutor): Promise<QueuedOp[]> {
+  const rows = await database.query<OpRow & { payloadBytes: number }>(
+    `SELECT ${OP_COLUMNS}, length(CAST(payload AS BLOB)) AS payloadBytes
+     FROM ${SENDABLE_OPS} ORDER BY sequence LIMIT ?`,
+    [MAX_OPS_PER_REQUEST],
   );
+  const ops: QueuedOp[] = [];
+  let batchBytes = 0;
+  for (const row of rows) {
+    batchBytes += row.payloadBytes + OP_ENVELOPE_BYTES;
+    if (batchBytes > MAX_BATCH_BYTES) break;
+    ops.push(parseOpRow(row));
+  }
+  return ops;
 }
 
 export async function hasSendableOps(database: SqlExecutor): Promise<boolean> {

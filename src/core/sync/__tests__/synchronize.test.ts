@@ -65,6 +65,23 @@ describe('a request in flight', () => {
   });
 });
 
+describe('a push of new records', () => {
+  it('does not download them again', async () => {
+    await deviceA.create('client', { name: 'Ava' });
+    const pulledRecords = [];
+    interceptNextResponse(deviceA, ({ data }) => pulledRecords.push(...data.records));
+    await deviceA.synchronize();
+    expect(pulledRecords).toEqual([]);
+  });
+
+  it('still pulls what another device pushed before it', async () => {
+    await deviceB.create('client', { name: 'Zoe' });
+    await deviceA.create('client', { name: 'Ava' });
+    await synchronizeInOrder(deviceB, deviceA);
+    expect(await deviceA.list('client')).toHaveLength(3);
+  });
+});
+
 describe('large queues', () => {
   it('sends more ops than one request holds', async () => {
     await createClients(deviceA, 2500);
