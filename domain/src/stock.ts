@@ -2,9 +2,9 @@ import type { SupplyItem } from './entities/supplies';
 
 export type StockLevel = Pick<SupplyItem, 'lowThreshold' | 'reorderQty'> & { quantity: number };
 
-/** Quantities have a resolution of one thousandth. */
-export function roundQuantity(quantity: number): number {
-  return Math.round(quantity * 1000) / 1000;
+/** Stops at 0, and rounds to the resolution of stock, which is one thousandth. */
+export function addQuantity(quantity: number, delta: number): number {
+  return Math.max(0, Math.round((quantity + delta) * 1000) / 1000);
 }
 
 export function isLowStock({ quantity, lowThreshold }: Omit<StockLevel, 'reorderQty'>): boolean {
@@ -12,5 +12,5 @@ export function isLowStock({ quantity, lowThreshold }: Omit<StockLevel, 'reorder
 }
 
 export function calculateReorderQuantity(level: StockLevel): number {
-  return Math.max(level.reorderQty, roundQuantity(level.lowThreshold * 2 - level.quantity));
+  return Math.max(level.reorderQty, addQuantity(level.lowThreshold * 2, -level.quantity));
 }

@@ -5,6 +5,9 @@ import { chooseOption, launchOnScreen } from '../e2e/support/moneyScreens';
 import { createAccount, pushRecord } from '../e2e/support/serverApi';
 import { test } from './fixtures';
 
+/** Chromium's PDF viewer reports no event when it has drawn a page. */
+const PDF_VIEWER_DELAY_MS = 3000;
+
 async function saveStatementPdf(phone, name: string): Promise<void> {
   await phone.tap('Share PDF');
   const { content } = await phone.readSharedFile();
@@ -64,6 +67,7 @@ test('money with salon data', async ({ phone, capture, themeId }) => {
   await capture('statement-month');
   await phone.tap('Preview PDF');
   await expect(phone.getButton('Share PDF')).toBeVisible();
+  await phone.page.waitForTimeout(PDF_VIEWER_DELAY_MS);
   await capture('statement-preview');
   await saveStatementPdf(phone, 'statement');
 });

@@ -1,7 +1,7 @@
 import { EXPENSE_CATEGORIES } from '@foilio/domain/entities/money';
 import type { ExpenseCategory } from '@foilio/domain/money/profit';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/components/Icon';
 import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
@@ -9,6 +9,8 @@ import { Field } from '../../ui/forms/Field';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { EXPENSE_CATEGORY_ICONS } from './moneyIcons';
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 interface ExpenseCategoryFieldProps {
   value: ExpenseCategory;
@@ -18,6 +20,7 @@ interface ExpenseCategoryFieldProps {
 export function ExpenseCategoryField({ value, onChange }: ExpenseCategoryFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const flexBasis = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   const label = t('money.expense.category');
   return (
     <Field label={label}>
@@ -30,7 +33,7 @@ export function ExpenseCategoryField({ value, onChange }: ExpenseCategoryFieldPr
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(category)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
             >
               <Icon
                 name={EXPENSE_CATEGORY_ICONS[category]}
@@ -50,7 +53,6 @@ export function ExpenseCategoryField({ value, onChange }: ExpenseCategoryFieldPr
 const useStyles = createStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   tile: {
-    minWidth: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: 4,

@@ -2,9 +2,11 @@ import { formatShortDate } from '@foilio/domain/formatters';
 import type { LocalDate } from '@foilio/domain/time/localDate';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../core/session/useStylist';
 import { IconCircle } from '../../ui/components/IconCircle';
 import { ListRow } from '../../ui/components/ListRow';
+import { Text } from '../../ui/components/Text';
 import { AmountText } from './AmountText';
 import type { ExpenseEntry, LedgerEntry, PaymentEntry, VisitEntry } from './ledger.repository';
 import { EXPENSE_CATEGORY_ICONS, PAYMENT_METHOD_ICONS } from './moneyIcons';
@@ -67,9 +69,6 @@ function ClientRow({ entry, today }: RowProps<PaymentEntry | VisitEntry>) {
       subtitle={joinDetails([
         formatShortDate(entry.date, today),
         entry.service || (isPayment && t(`money.methods.${entry.method}`)),
-        isPayment &&
-          entry.tipCents > 0 &&
-          t('money.records.tip', { amount: formatPrice(entry.tipCents) }),
       ])}
       leading={
         <IconCircle
@@ -77,7 +76,16 @@ function ClientRow({ entry, today }: RowProps<PaymentEntry | VisitEntry>) {
           tone={isCost ? 'neutral' : 'accent'}
         />
       }
-      trailing={<AmountText amountCents={isCost ? -amountCents : amountCents} />}
+      trailing={
+        <View style={styles.amounts}>
+          <AmountText amountCents={isCost ? -amountCents : amountCents} />
+          {isPayment && entry.tipCents > 0 && (
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+              {t('money.records.tip', { amount: formatPrice(entry.tipCents) })}
+            </Text>
+          )}
+        </View>
+      }
       onPress={openRecord}
     />
   );
@@ -91,3 +99,5 @@ export function LedgerRow({ entry, today }: RowProps<LedgerEntry>) {
     <ClientRow entry={entry} today={today} />
   );
 }
+
+const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end', gap: 2 } });

@@ -57,13 +57,16 @@ export function GroupedSupplyList<Item extends Pick<SupplyItem, 'category'>>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       {...refresh}
     />
   );
 }
 
 const useStyles = createStyles(colors => ({
+  header: { paddingTop: 4 },
+  emptyState: { paddingTop: spacing.xl },
   heading: { paddingTop: spacing.lg },
   row: { minHeight: heights.row, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },

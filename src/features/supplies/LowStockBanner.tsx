@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: 4,
     padding: spacing.md,
     borderRadius: radii.card,
   },

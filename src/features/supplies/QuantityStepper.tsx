@@ -1,7 +1,8 @@
 import { MAX_QUANTITY } from '@foilio/domain/entities/supplies';
+import { addQuantity } from '@foilio/domain/stock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -43,6 +44,7 @@ export function QuantityStepper({ onStep, ...prompt }: QuantityStepperProps) {
       ),
     );
     onStep(delta);
+    AccessibilityInfo.announceForAccessibility(formatQuantity(addQuantity(quantity, delta), unit));
   }
 
   return (
@@ -58,7 +60,6 @@ export function QuantityStepper({ onStep, ...prompt }: QuantityStepperProps) {
           name,
           quantity: formatQuantity(quantity, unit),
         })}
-        aria-live="polite"
         onPress={() => setOpenPrompt(prompt)}
         style={styles.value}
       >

@@ -1,4 +1,4 @@
-import { roundQuantity } from '@foilio/domain/stock';
+import { addQuantity } from '@foilio/domain/stock';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/components/Icon';
 import { Text } from '../../ui/components/Text';
@@ -43,10 +43,8 @@ export function SelectableSupplyRow({
           color={isSelected ? 'primary' : 'textMuted'}
         />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         </View>
@@ -56,7 +54,7 @@ export function SelectableSupplyRow({
           name={name}
           unit={unit}
           quantity={quantity}
-          onStep={delta => onChange(Math.max(0, roundQuantity(quantity + delta)))}
+          onStep={delta => onChange(addQuantity(quantity, delta))}
           onSet={onChange}
         />
       )}

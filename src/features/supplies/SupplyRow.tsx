@@ -43,7 +43,7 @@ export function SupplyRow({ supply }: { supply: Supply }) {
         style={styles.text}
       >
         <View style={styles.titleRow}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
           {isLowStock(supply) && <Badge label={t('money.supplies.low')} tone="warning" />}
@@ -66,6 +66,12 @@ export function SupplyRow({ supply }: { supply: Supply }) {
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: spacing.sm },
   // The minimum height is the badge's, so that a row does not move when it becomes low.
-  titleRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleRow: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { EntityInput } from '@foilio/domain/entities/entities';
 import type { SupplyAdjustment, SupplyItem } from '@foilio/domain/entities/supplies';
 import { isLowStock } from '@foilio/domain/stock';
+import { normalizeForSearch } from '@foilio/domain/text';
 import { toInstant } from '@foilio/domain/time/instant';
 import type { SqlExecutor } from '../../core/database/Database';
 import { RecordNotFoundError } from '../../core/database/readRecords';
@@ -14,12 +15,22 @@ const STOCK_SOURCE = 'supplyItem LEFT JOIN supplyStock ON supplyItemId = id';
 export type Supply = SupplyItem & { quantity: number };
 export type SupplyInput = EntityInput<'supplyItem'> & { quantity: number };
 
-/** In order of name. */
-export function listSupplies(database: SqlExecutor): Promise<Supply[]> {
-  return database.query<Supply>(
-    `SELECT supplyItem.*, ${QUANTITY_COLUMN} FROM ${STOCK_SOURCE}
-     ORDER BY name COLLATE NOCASE, shade COLLATE NOCASE, id`,
+/** Pads numbers, so that shade 9N sorts before 10N. */
+function getSortKey({ name, shade }: Supply): string {
+  return normalizeForSearch(`${name} ${shade ?? ''}`).replace(/\d+/g, digits =>
+    digits.padStart(6, '0'),
   );
+}
+
+/** In order of name and shade. */
+export async function listSupplies(database: SqlExecutor): Promise<Supply[]> {
+  const supplies = await database.query<Supply>(
+    `SELECT supplyItem.*, ${QUANTITY_COLUMN} FROM ${STOCK_SOURCE}`,
+  );
+  return supplies
+    .map(supply => ({ supply, key: `${getSortKey(supply)} ${supply.id}` }))
+    .sort((left, right) => (left.key < right.key ? -1 : 1))
+    .map(({ supply }) => supply);
 }
 
 export async function findSupply(database: SqlExecutor, id: string): Promise<Supply | null> {

@@ -20,9 +20,10 @@ export function formatUnit(unit: string, count: number): string {
   return commonUnit ? i18n.t(`money.supplies.units.${commonUnit}`, { count }) : unit;
 }
 
-/** For example `1 tube` or `1.5 tubs`. */
+/** For example `1 tube`, `1.5 tubs` or `2 × 60 ml`. */
 export function formatQuantity(quantity: number, unit: string): string {
-  return `${quantity} ${formatUnit(unit, quantity)}`;
+  const separator = /^\d/.test(unit) ? ' × ' : ' ';
+  return quantity + separator + formatUnit(unit, quantity);
 }
 
 /** For example `Gloss 09V`. */

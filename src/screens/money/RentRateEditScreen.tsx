@@ -1,6 +1,6 @@
 import { centsSchema, localDateSchema } from '@foilio/domain/entities/fields';
 import { RENT_PERIODS, type RentRate } from '@foilio/domain/entities/money';
-import { getFirstRentDate, type RentTerms } from '@foilio/domain/money/rent';
+import { findRentRateOn, getFirstRentDate, type RentTerms } from '@foilio/domain/money/rent';
 import { formatAmountInput } from '@foilio/domain/parseAmount';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ function RentRateForm({ rate, rates }: { rate: RentRate | null; rates: RentRate[
     createRentFormSchema(decimalSeparator),
     {
       amount: rate ? formatAmountInput(rate.amountCents, decimalSeparator) : '',
-      period: (rate ?? rates.at(-1))?.period ?? 'month',
+      period: (rate ?? findRentRateOn(rates, today))?.period ?? 'month',
       effectiveDate: rate?.effectiveDate ?? (isFirstRate ? getFirstRentDate(stylist) : today),
     },
   );

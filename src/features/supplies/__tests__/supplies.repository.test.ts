@@ -5,6 +5,7 @@ import {
   countLowSupplies,
   createSupply,
   findSupply,
+  listSupplies,
   receiveOrder,
   setStockCount,
   stepStock,
@@ -50,6 +51,14 @@ describe('on one device', () => {
       await session.write(writer => setStockCount(writer, id, count));
       expect(await readQuantity(session, id)).toBe(count);
     }
+  });
+
+  test('lists shades in numeric order', async () => {
+    for (const shade of ['10N', '4N', '09V']) {
+      await session.write(writer => createSupply(writer, { ...COLOR, shade, quantity: 1 }));
+    }
+    const supplies = await listSupplies(session.database);
+    expect(supplies.map(supply => supply.shade)).toEqual(['4N', '09V', '10N']);
   });
 
   test('counts the items at or below their threshold', async () => {
