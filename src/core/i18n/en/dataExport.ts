@@ -1,1 +1,45 @@
-export const dataExport = {} as const;
+export const dataExport = {
+  title: 'Export your data',
+  heading: 'Your book is yours',
+  message: 'One ZIP with spreadsheets, your photos and a complete copy. Free on every plan.',
+  offline: 'You can still export everything that’s on this phone.',
+  start: 'Export everything',
+  retry: 'Export again',
+  share: 'Save or share',
+  contents: {
+    title: 'What’s inside',
+    clients: 'Clients',
+    formulas: 'Formulas',
+    bookings: 'Appointments and visits',
+    money: 'Payments and expenses',
+    posts: 'Posts and their photos',
+    supplies: 'Supplies',
+    total: '{{total, number}}',
+    others: 'Your profile, services, time off, rent, reminders and booking requests come too.',
+  },
+  progress: {
+    title: 'Packing your export',
+    message: 'Keep Foilio open. A big book or a lot of photos can take a few minutes.',
+  },
+  ready: {
+    title: 'Your export is ready',
+    message: 'It has your clients’ private details, so keep it somewhere safe.',
+    records_one: '{{count, number}} record',
+    records_other: '{{count, number}} records',
+    photos_one: '{{count, number}} photo',
+    photos_other: '{{count, number}} photos',
+  },
+  missing: {
+    onAnotherPhone_one: '{{count, number}} photo is on another phone.',
+    onAnotherPhone_other: '{{count, number}} photos are on another phone.',
+    onAnotherPhoneHint: 'Private photos stay on the phone that took them, so export there too.',
+    needsConnection_one: '{{count, number}} photo needs a connection.',
+    needsConnection_other: '{{count, number}} photos need a connection.',
+    needsConnectionHint: 'Export again when you’re online to include everything.',
+  },
+  errors: {
+    title: 'The export didn’t finish.',
+    diskFull: 'Your phone is out of storage. Free up space and try again.',
+    generic: 'Your data is unchanged. Try again.',
+  },
+} as const;
