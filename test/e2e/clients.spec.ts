@@ -138,6 +138,21 @@ test('a check-out records the prefilled visit and offers to rebook', async ({ ph
   ]);
 });
 
+test('a formula that is added from Visit Log is linked to the visit', async ({ phone }) => {
+  const { account } = await createAccountWithClient();
+  await phone.launch(account);
+  await openClientCard(phone);
+
+  await phone.tap('Add visit');
+  await phone.tap('New formula');
+  await phone.getField('Title').fill('Copper');
+  await phone.tap('Save formula');
+  await expect(phone.page.getByRole('radio', { name: 'Copper' })).toBeChecked();
+  await phone.tap('Save visit');
+
+  await expect(phone.getText('Last used today')).toBeVisible();
+});
+
 test('a processing timer survives a restart and notifies', async ({ phone }) => {
   const { account, clientId } = await createAccountWithClient();
   await pushRecord(account, 'formula', { clientId, title: 'Honey', processMinutes: 35 });

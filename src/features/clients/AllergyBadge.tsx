@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/components/Badge';
-import { formatAllergyTag, hasAllergy } from './allergies';
+import { describeAllergyTags, formatAllergyTag, hasAllergy } from './allergies';
 import type { ClientAllergies } from './clientSummary';
 
-const MAX_NAMED_TAG_LENGTH = 12;
+const MAX_NAMED_TAG_LENGTH = 15;
 
 /** Renders nothing for a client who has neither an allergy nor imported notes to review. */
 export function AllergyBadge({ client }: { client: ClientAllergies | null | undefined }) {
@@ -27,9 +27,7 @@ export function AllergyBadge({ client }: { client: ClientAllergies | null | unde
           ? formatAllergyTag(firstTag)
           : t('clients.allergy.badge', { count: otherTags.length + 1 })
       }
-      accessibilityLabel={
-        firstTag && t('clients.allergy.tags', { tags: client.allergyTags.join(', ') })
-      }
+      accessibilityLabel={firstTag && describeAllergyTags(client.allergyTags)}
     />
   );
 }

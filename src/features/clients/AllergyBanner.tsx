@@ -4,7 +4,7 @@ import { Banner } from '../../ui/components/Banner';
 import { useGutter } from '../../ui/layout/useGutter';
 import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { hasAllergy } from './allergies';
+import { describeAllergyTags, hasAllergy } from './allergies';
 import type { ClientAllergies } from './clientSummary';
 
 const MAX_PINNED_HEIGHT_RATIO = 0.22;
@@ -26,11 +26,7 @@ export function AllergyBanner({ client }: AllergyBannerProps) {
     <Banner
       tone="danger"
       icon="alert-circle"
-      title={
-        client.allergyTags.length > 0
-          ? t('clients.allergy.tags', { tags: client.allergyTags.join(', ') })
-          : t('clients.allergy.notesOnly')
-      }
+      title={describeAllergyTags(client.allergyTags)}
       message={client.allergyNotes}
     />
   );

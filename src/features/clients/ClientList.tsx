@@ -23,7 +23,9 @@ export function ClientList({ resultKey, onPressClient, ...listProps }: ClientLis
   const formatVisitDate = useFormatVisitDate();
   const list = useRef<FlashListRef<ClientListItem>>(null);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resultKey]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resultKey]);
 
   function describeClient({ lastVisitAt, lastService, phone }: ClientListItem): string {
     if (!lastVisitAt) return phone ? formatPhone(phone, country) : t('clients.list.noVisits');

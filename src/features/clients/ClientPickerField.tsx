@@ -10,7 +10,7 @@ import { Touchable } from '../../ui/components/Touchable';
 import { Field } from '../../ui/forms/Field';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
-import { hasAllergy } from './allergies';
+import { describeAllergyTags, hasAllergy } from './allergies';
 import { AllergyBadge } from './AllergyBadge';
 import { ClientAvatar } from './ClientAvatar';
 import { ClientPickerSheet } from './ClientPickerSheet';
@@ -47,7 +47,7 @@ function LastVisitCaption({ clientId }: { clientId: string }) {
     ? [t('clients.picker.lastVisit', { date: formatVisitDate(visit.date) }), visit.service]
     : [t('clients.list.noVisits')];
   return (
-    <Text variant="caption" color="textMuted" numberOfLines={2}>
+    <Text variant="caption" color="textMuted" numberOfLines={1}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );
@@ -87,7 +87,9 @@ export function ClientPickerField({
       <Touchable
         aria-label={`${label}: ${valueText}`}
         accessibilityHint={
-          client && hasAllergy(client) ? t('clients.allergy.badge', { count: 1 }) : undefined
+          client && hasAllergy(client)
+            ? `${describeAllergyTags(client.allergyTags)} ${client.allergyNotes}`
+            : undefined
         }
         onPress={openSheet}
         style={[styles.card, Boolean(error) && styles.invalid]}

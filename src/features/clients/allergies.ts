@@ -1,4 +1,7 @@
+import { i18n } from '../../core/i18n/i18n';
 import type { ClientAllergies } from './clientSummary';
+
+const SENSITIVE_SCALP_TAG = 'sensitive scalp';
 
 /** Stored as they are, like a custom tag, so that they read well inside a sentence. */
 export const COMMON_ALLERGY_TAGS = [
@@ -17,11 +20,22 @@ export const COMMON_ALLERGY_TAGS = [
   'henna',
   'nut oils',
   'sulfates',
-  'sensitive scalp',
+  SENSITIVE_SCALP_TAG,
 ];
 
 export function hasAllergy({ allergyTags, allergyNotes }: ClientAllergies): boolean {
   return allergyTags.length > 0 || allergyNotes.trim() !== '';
+}
+
+/** For example `Allergic to PPD, latex. Sensitive scalp.` Without tags it introduces the notes. */
+export function describeAllergyTags(tags: string[]): string {
+  if (tags.length === 0) return i18n.t('clients.allergy.notesOnly');
+  const allergens = tags.filter(tag => tag !== SENSITIVE_SCALP_TAG);
+  const sentences = [
+    allergens.length > 0 && i18n.t('clients.allergy.tags', { tags: allergens.join(', ') }),
+    tags.includes(SENSITIVE_SCALP_TAG) && i18n.t('clients.allergy.sensitiveScalp'),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function formatAllergyTag(tag: string): string {

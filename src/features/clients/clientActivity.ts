@@ -17,8 +17,13 @@ const MEDIAN_GAP_DAYS = `
     FROM (${VISIT_GAPS})
   ) WHERE position IN ((gapCount + 1) / 2, (gapCount + 2) / 2)`;
 
+/** The appointment still identifies a service that was renamed after the visit. */
 const SERVICE_INTERVAL_DAYS = `
-  SELECT 7 * min(rebookIntervalWeeks) FROM service WHERE name = lastVisit.service COLLATE NOCASE`;
+  SELECT 7 * min(rebookIntervalWeeks) FROM service
+  WHERE name = lastVisit.service COLLATE NOCASE OR id = (
+    SELECT serviceId FROM appointment
+    WHERE id = lastVisit.appointmentId AND service = lastVisit.service
+  )`;
 
 /**
  * Recomputes the cached activity of the clients that triggers have marked as stale. Call it before
@@ -37,7 +42,7 @@ export async function refreshClientActivity(database: SqlExecutor): Promise<void
           '%Y-%m-%dT%H:%M:%fZ', date, coalesce(gapDays, (${SERVICE_INTERVAL_DAYS})) || ' days'
         )
         FROM (
-          SELECT date, service, (${MEDIAN_GAP_DAYS}) AS gapDays
+          SELECT date, service, appointmentId, (${MEDIAN_GAP_DAYS}) AS gapDays
           FROM visit WHERE clientId = client.id ORDER BY date DESC LIMIT 1
         ) AS lastVisit
       )

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { IconButton } from '../../ui/components/IconButton';
 import { Section } from '../../ui/components/Section';
-import { Text } from '../../ui/components/Text';
 import { TextButton } from '../../ui/components/TextButton';
 import { Column } from '../../ui/layout/Stacks';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { askConfirmation } from '../../ui/overlays/confirmation';
+import { SectionPlaceholder } from '../clients/SectionPlaceholder';
 import { FormulaCard } from './FormulaCard';
 import { useClientFormulas } from './useClientFormulas';
 import { useProcessingTimers } from './useProcessingTimers';
@@ -89,7 +89,9 @@ export function FormulaSection({ clientId }: { clientId: string }) {
       }}
     >
       <Column>
-        {formulas.length === 0 && <Text color="textMuted">{t('clients.formulas.empty')}</Text>}
+        {formulas.length === 0 && (
+          <SectionPlaceholder icon="flask-outline" message={t('clients.formulas.empty')} />
+        )}
         {visibleFormulas.map(formula => (
           <FormulaCard
             key={formula.id}

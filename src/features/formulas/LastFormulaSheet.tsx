@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/components/Button';
-import { Text } from '../../ui/components/Text';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { AllergyBanner } from '../clients/AllergyBanner';
+import { SectionPlaceholder } from '../clients/SectionPlaceholder';
 import { useClientSummary } from '../clients/useClientSummary';
 import { FormulaCard } from './FormulaCard';
 import { useClientFormulas } from './useClientFormulas';
@@ -45,7 +45,7 @@ export function LastFormulaSheet({ clientId, isVisible, onClose }: LastFormulaSh
       {lastFormula && <FormulaCard formula={lastFormula} />}
       {formulas?.length === 0 && (
         <>
-          <Text color="textMuted">{t('clients.formulas.empty')}</Text>
+          <SectionPlaceholder icon="flask-outline" message={t('clients.formulas.empty')} />
           <Button
             label={t('clients.formulas.add')}
             icon="plus"

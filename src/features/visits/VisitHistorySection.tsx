@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../core/query/useLocalQuery';
 import { Section } from '../../ui/components/Section';
-import { Text } from '../../ui/components/Text';
+import { SectionPlaceholder } from '../clients/SectionPlaceholder';
 import { listVisitHistory, VISIT_HISTORY_TABLES } from './visitHistory.repository';
 import { VisitRow } from './VisitRow';
 
@@ -32,7 +32,9 @@ export function VisitHistorySection({ clientId, visitCount }: VisitHistorySectio
       title={t('clients.visits.historyTitle')}
       action={visitCount > RECENT_VISIT_COUNT ? seeAllAction : undefined}
     >
-      {visitCount === 0 && <Text color="textMuted">{t('clients.visits.historyEmpty')}</Text>}
+      {visitCount === 0 && (
+        <SectionPlaceholder icon="content-cut" message={t('clients.visits.historyEmpty')} />
+      )}
       {visits?.map((visit, index) => (
         <VisitRow key={visit.id} visit={visit} hasDivider={index < visits.length - 1} />
       ))}

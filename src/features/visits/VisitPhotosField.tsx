@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listRecords } from '../../core/database/readRecords';
@@ -7,6 +6,7 @@ import { useLocalQuery } from '../../core/query/useLocalQuery';
 import { Field } from '../../ui/forms/Field';
 import { listRecentPosts } from '../clients/clientCard.repository';
 import { PostStrip } from '../clients/PostStrip';
+import { useAddedItem } from './useAddedItem';
 import type { VisitForm } from './visitForm';
 
 interface VisitPhotosFieldProps {
@@ -35,17 +35,10 @@ export function VisitPhotosField({ form: { control }, savedPostIds }: VisitPhoto
     },
   });
 
-  // A post that is added from this form is linked without another tap.
-  const postIdsBeforeAdding = useRef<string[] | null>(null);
-  const linkAddedPost = useEffectEvent(() => {
-    const addedPost = posts?.find(({ id }) => postIdsBeforeAdding.current?.includes(id) === false);
-    if (addedPost) postIds.onChange([...postIds.value, addedPost.id]);
-    postIdsBeforeAdding.current = null;
-  });
-  useEffect(() => linkAddedPost(), [posts]);
+  const expectAddedPost = useAddedItem(posts, togglePost);
 
   function addPost(): void {
-    postIdsBeforeAdding.current = posts?.map(post => post.id) ?? null;
+    expectAddedPost();
     navigation.navigate('PostEdit', { clientId: clientId ?? undefined });
   }
 

@@ -1,13 +1,15 @@
+import { formatShortDate } from '@foilio/domain/formatters';
+import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../core/session/useStylist';
+import { useToday } from '../../core/session/useNow';
+import { useFormatters, useStylist } from '../../core/session/useStylist';
 import { Icon } from '../../ui/components/Icon';
 import { ListRow } from '../../ui/components/ListRow';
 import { Text } from '../../ui/components/Text';
 import { createStyles } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
-import { useFormatVisitDate } from '../clients/useFormatVisitDate';
 import { usePaymentMethodLabel } from '../money/PaymentMethodField';
 import { PostPhoto } from '../photos/PostPhoto';
 import type { VisitHistoryItem } from './visitHistory.repository';
@@ -17,11 +19,12 @@ export function VisitRow({ visit, hasDivider }: { visit: VisitHistoryItem; hasDi
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
-  const formatVisitDate = useFormatVisitDate();
+  const { timeZone } = useStylist();
+  const today = useToday();
   const getMethodLabel = usePaymentMethodLabel();
   const { method, tipCents, photoId, photoUrl } = visit;
   const details = [
-    formatVisitDate(visit.date),
+    formatShortDate(toLocalDate(visit.date, timeZone), today),
     method && getMethodLabel(method),
     tipCents && t('clients.visits.tipAmount', { amount: formatPrice(tipCents) }),
   ];

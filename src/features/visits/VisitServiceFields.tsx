@@ -19,8 +19,12 @@ interface VisitServiceFieldsProps {
 
 export function VisitServiceFields({ form, decimalSeparator }: VisitServiceFieldsProps) {
   const { t } = useTranslation();
-  const { control, setValue } = form;
-  const services = useServices() ?? [];
+  const { control, formState, setValue } = form;
+  // The prefilled service comes first, so that its chip is in view.
+  const isPrefilled = ({ name }: Service) => name === formState.defaultValues?.service;
+  const services = [...(useServices() ?? [])].sort(
+    (left, right) => Number(isPrefilled(right)) - Number(isPrefilled(left)),
+  );
   const serviceName = useWatch({ control, name: 'service' });
   const { field: date, fieldState: dateState } = useController({ control, name: 'date' });
 

@@ -15,6 +15,7 @@ import { UpcomingAppointments } from '../../features/clients/card/UpcomingAppoin
 import type { ClientCard } from '../../features/clients/clientCard.repository';
 import { deleteClient } from '../../features/clients/clients.repository';
 import { PostStrip } from '../../features/clients/PostStrip';
+import { SectionPlaceholder } from '../../features/clients/SectionPlaceholder';
 import { useClientCard } from '../../features/clients/useClientCard';
 import { FormulaSection } from '../../features/formulas/FormulaSection';
 import { VisitHistorySection } from '../../features/visits/VisitHistorySection';
@@ -118,9 +119,11 @@ function ClientCardContent({ card, navigation, onDelete }: ClientCardContentProp
             onPress: () => navigation.navigate('ClientEdit', { clientId, focusesNotes: true }),
           }}
         >
-          <Text color={client.notes ? 'text' : 'textMuted'} selectable>
-            {client.notes || t('clients.card.notesEmpty')}
-          </Text>
+          {client.notes ? (
+            <Text selectable>{client.notes}</Text>
+          ) : (
+            <SectionPlaceholder icon="note-text-outline" message={t('clients.card.notesEmpty')} />
+          )}
         </Section>
         <ClientDetails card={card} onEdit={editClient} onPressClient={openClient} />
         {client.birthDay !== null && <NotificationPermissionExplainer />}

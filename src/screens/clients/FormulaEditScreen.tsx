@@ -5,7 +5,7 @@ import { useZodForm } from '../../core/forms/useZodForm';
 import { useFirstResult } from '../../core/query/useFirstResult';
 import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
-import { PinnedAllergyBanner } from '../../features/clients/AllergyBanner';
+import { AllergyBanner } from '../../features/clients/AllergyBanner';
 import { ClientHeading } from '../../features/clients/ClientHeading';
 import { useClientSummary } from '../../features/clients/useClientSummary';
 import { FormulaFields } from '../../features/formulas/FormulaFields';
@@ -60,13 +60,10 @@ function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
   return (
     <Screen
       header={
-        <>
-          <Header
-            title={t(baseline ? 'clients.formulas.edit' : 'clients.formulas.form.newTitle')}
-            backIcon="close"
-          />
-          <PinnedAllergyBanner client={client} />
-        </>
+        <Header
+          title={t(baseline ? 'clients.formulas.edit' : 'clients.formulas.form.newTitle')}
+          backIcon="close"
+        />
       }
       footer={
         <Button
@@ -82,6 +79,7 @@ function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
           subtitle={baseline ? t('clients.formulas.form.historyHint') : undefined}
         />
       )}
+      <AllergyBanner client={client} />
       <FormulaFields control={control} />
     </Screen>
   );

@@ -11,6 +11,7 @@ export const clients = {
     badge_one: 'Allergy',
     badge_other: '{{count}} allergies',
     tags: 'Allergic to {{tags}}.',
+    sensitiveScalp: 'Sensitive scalp.',
     notesOnly: 'Allergy:',
     reviewBadge: 'Check notes',
     reviewTitle: 'The imported notes may mention an allergy.',

@@ -118,6 +118,22 @@ describe('rebook due', () => {
     expect(await listNames('rebookDue')).toEqual(['Ruth']);
   });
 
+  test('uses the rebook interval of a service that was renamed after the visit', async () => {
+    const clientId = await createClient('Ruth');
+    const service = { name: 'Haircut', durationMin: 60, rebookIntervalWeeks: 4 };
+    const { id: serviceId } = await createRecord(session, 'service', service);
+    const booking = { clientId, service: 'Cut' };
+    const date = getInstant(-28);
+    const { id: appointmentId } = await createRecord(session, 'appointment', {
+      ...booking,
+      serviceId,
+      start: date,
+      durationMin: 60,
+    });
+    await createRecord(session, 'visit', { ...booking, appointmentId, date });
+    expect(await listNames('rebookDue')).toEqual(['Ruth']);
+  });
+
   test('ends when an appointment is booked', async () => {
     const clientId = await createClient('Ruth', [-90, -60]);
     await listNames('rebookDue');

@@ -7,8 +7,8 @@ import type { IconName } from '../../../ui/components/Icon';
 import { IconCircle } from '../../../ui/components/IconCircle';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Section } from '../../../ui/components/Section';
-import { Text } from '../../../ui/components/Text';
 import type { ClientCard } from '../clientCard.repository';
+import { SectionPlaceholder } from '../SectionPlaceholder';
 import { useContactClient } from './useContactClient';
 
 const LEAP_YEAR = 2000;
@@ -73,7 +73,10 @@ export function ClientDetails({ card, onEdit, onPressClient }: ClientDetailsProp
       action={{ label: t('clients.card.editDetails'), onPress: onEdit }}
     >
       {details.length === 0 ? (
-        <Text color="textMuted">{t('clients.card.detailsEmpty')}</Text>
+        <SectionPlaceholder
+          icon="card-account-phone-outline"
+          message={t('clients.card.detailsEmpty')}
+        />
       ) : (
         <Card variant="list">
           {details.map(({ icon, label, value, onPress }, index) => (

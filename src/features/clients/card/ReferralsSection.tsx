@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Section } from '../../../ui/components/Section';
-import { Text } from '../../../ui/components/Text';
 import { AllergyBadge } from '../AllergyBadge';
 import { ClientAvatar } from '../ClientAvatar';
 import type { ClientSummary } from '../clientSummary';
+import { SectionPlaceholder } from '../SectionPlaceholder';
 
 interface ReferralsSectionProps {
   clients: ClientSummary[];
@@ -15,7 +15,12 @@ export function ReferralsSection({ clients, onPressClient }: ReferralsSectionPro
   const { t } = useTranslation();
   return (
     <Section title={t('clients.card.referrals')}>
-      {clients.length === 0 && <Text color="textMuted">{t('clients.card.referralsEmpty')}</Text>}
+      {clients.length === 0 && (
+        <SectionPlaceholder
+          icon="account-heart-outline"
+          message={t('clients.card.referralsEmpty')}
+        />
+      )}
       {clients.map((client, index) => (
         <ListRow
           key={client.id}
