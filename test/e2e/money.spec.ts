@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import { chooseOption, launchOnScreen } from './support/moneyScreens';
 import type { Phone } from './support/Phone';
@@ -56,6 +57,26 @@ test('editing and deleting the records behind a line updates the profit', async 
   await phone.tap('Delete');
   await phone.tap('Back');
   await expectProfit(phone, '$120.00');
+});
+
+test('the payment of a deleted client’s visit opens that visit', async ({ phone }) => {
+  const account = await createAccount();
+  const clientId = randomUUID();
+  const visitId = await pushRecord(account, 'visit', {
+    clientId,
+    date: '2027-04-12T15:00:00Z',
+    priceChargedCents: 6000,
+  });
+  await pushRecord(account, 'payment', {
+    clientId,
+    visitId,
+    date: '2027-04-12',
+    amountCents: 6000,
+  });
+  await launchOnScreen(phone, account, 'Money');
+  await phone.tap(/^Deleted client/);
+
+  await expect(phone.getButton('Save visit')).toBeVisible();
 });
 
 test('a rent change applies from its date and leaves the earlier month alone', async ({

@@ -65,7 +65,7 @@ export function SupplyRow({ supply }: { supply: Supply }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: spacing.sm },
-  // The minimum height is the badge's, so that a row does not move when it becomes low.
+  // The minimum height is the badge's, so that a badge beside the title adds no height.
   titleRow: {
     minHeight: 24,
     flexDirection: 'row',

@@ -1,5 +1,7 @@
 import { getPeriod } from '@foilio/domain/money/period';
 import { openOfflineSession } from '../../../../test/support/testSession';
+import { readVisitDraft } from '../../visits/visitDraft';
+import { saveVisit } from '../../visits/visits.repository';
 import { readMoneyOverview } from '../profit.repository';
 
 const TODAY = '2027-04-13';
@@ -85,10 +87,14 @@ test('the current year deducts rent to the end of this month', async () => {
   expect((await readReport('year')).chairRentCents).toBe(4 * 60000);
 });
 
-test('products used at 19:30 on 31 March in Chicago count in March', async () => {
-  await createRecord('visit', { date: '2027-04-01T00:30:00Z', productCostCents: 1200 });
+test('a visit logged at 19:30 on 31 March in Chicago counts in March', async () => {
+  const draft = await readVisitDraft(session.database, {}, '2027-04-01T00:30:00.000Z');
+  const fields = { ...draft.fields, priceChargedCents: 8500, productCostCents: 1200 };
+  await session.write(writer => saveVisit(writer, draft, fields, session.stylist.timeZone));
+
   const { report: april, previousReport: march } = await readOverview('month');
-  expect([march.visitProductCents, april.visitProductCents]).toEqual([1200, 0]);
+  expect(march).toMatchObject({ revenueCents: 8500, visitProductCents: 1200 });
+  expect(april).toMatchObject({ revenueCents: 0, visitProductCents: 0 });
 });
 
 test('the chart of a week has the revenue of each day', async () => {
