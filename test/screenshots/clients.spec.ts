@@ -72,6 +72,7 @@ test('a full client book', async ({ phone, capture, themeId }) => {
   await phone.tap('Close');
   await phone.tap('More actions');
   await phone.tap('Delete client');
+  await phone.getButton('Cancel').click({ trial: true });
   await capture('delete');
 });
 

@@ -1,12 +1,12 @@
 import type { Service } from '@foilio/domain/entities/scheduling';
 import { formatAmountInput } from '@foilio/domain/parseAmount';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../ui/components/Chip';
 import { ChipRow } from '../../ui/components/ChipRow';
-import { DateField } from '../../ui/forms/DateTimeFields';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { Column } from '../../ui/layout/Stacks';
+import { FormDateField } from '../money/FormDateField';
 import { useServices } from '../services/useServices';
 import type { VisitForm } from './visitForm';
 
@@ -26,7 +26,6 @@ export function VisitServiceFields({ form, decimalSeparator }: VisitServiceField
     (left, right) => Number(isPrefilled(right)) - Number(isPrefilled(left)),
   );
   const serviceName = useWatch({ control, name: 'service' });
-  const { field: date, fieldState: dateState } = useController({ control, name: 'date' });
 
   function chooseService({ name, priceCents }: Service): void {
     setValue('service', name, SET_OPTIONS);
@@ -58,12 +57,7 @@ export function VisitServiceFields({ form, decimalSeparator }: VisitServiceField
           </ChipRow>
         )}
       </Column>
-      <DateField
-        label={t('clients.visits.form.date')}
-        value={date.value}
-        error={dateState.error?.message}
-        onChange={value => setValue('date', value, SET_OPTIONS)}
-      />
+      <FormDateField control={control} name="date" label={t('clients.visits.form.date')} />
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { Client } from '@foilio/domain/entities/clientBook';
 import { getDateParts } from '@foilio/domain/time/localDate';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useBaseline } from '../../core/forms/useBaseline';
 import { useZodForm } from '../../core/forms/useZodForm';
-import { useFirstResult } from '../../core/query/useFirstResult';
 import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { useToday } from '../../core/session/useNow';
@@ -151,7 +151,7 @@ function ClientForm({ client, navigation, route }: ClientFormProps) {
 
 export function ClientEditScreen(props: ScreenProps<'ClientEdit'>) {
   const clientId = props.route.params?.clientId;
-  const client = useFirstResult(useRecord('client', clientId));
+  const client = useBaseline(useRecord('client', clientId));
   if (client === undefined || (clientId && !client)) {
     return <RecordFallbackScreen isLoading={client === undefined} />;
   }

@@ -1,8 +1,8 @@
 import type { Formula, FormulaContent } from '@foilio/domain/entities/clientBook';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useBaseline } from '../../core/forms/useBaseline';
 import { useZodForm } from '../../core/forms/useZodForm';
-import { useFirstResult } from '../../core/query/useFirstResult';
 import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { AllergyBanner } from '../../features/clients/AllergyBanner';
@@ -87,7 +87,7 @@ function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
 
 export function FormulaEditScreen(props: ScreenProps<'FormulaEdit'>) {
   const { formulaId } = props.route.params;
-  const formula = useFirstResult(useRecord('formula', formulaId));
+  const formula = useBaseline(useRecord('formula', formulaId));
   if (formula === undefined || (formulaId && !formula)) {
     return <RecordFallbackScreen isLoading={formula === undefined} />;
   }

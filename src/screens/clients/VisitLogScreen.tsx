@@ -5,8 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDevice } from '../../core/device/DeviceServices';
+import { useBaseline } from '../../core/forms/useBaseline';
 import { useZodForm } from '../../core/forms/useZodForm';
-import { useFirstResult } from '../../core/query/useFirstResult';
 import { useLocalQuery } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { useToday } from '../../core/session/useNow';
@@ -82,7 +82,7 @@ function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
   const { t } = useTranslation();
   const { timeZone } = useStylist();
   const { formatDateTime, formatPrice } = useFormatters();
-  const [{ decimalSeparator }] = useState(useDevice().getLocaleSettings);
+  const { decimalSeparator } = useDevice().getLocaleSettings();
   const settings = { timeZone, decimalSeparator, today: useToday() };
   const form = useZodForm(
     createVisitFormSchema(draft.fields.date, settings),
@@ -182,7 +182,7 @@ function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
 export function VisitLogScreen({ navigation, route }: ScreenProps<'VisitLog'>) {
   const { clock } = useDevice();
   const [openedAt] = useState(() => toInstant(clock.getNowMs()));
-  const draft = useFirstResult(
+  const draft = useBaseline(
     useLocalQuery({
       queryKey: ['visitDraft', route.params, openedAt],
       tables: VISIT_DRAFT_TABLES,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Text } from '../../../ui/components/Text';
@@ -9,25 +9,29 @@ import { spacing } from '../../../ui/tokens';
 import type { ClientCard } from '../clientCard.repository';
 import { useContactClient } from './useContactClient';
 
+/** Below this width the four controls share one line only without the buttons' icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 export function ClientActions({ card }: { card: ClientCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sendText, startCall } = useContactClient();
   const { id: clientId, name, phone } = card.client;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <Column gap="xs">
       <View style={styles.row}>
         <Button
           label={t('clients.card.rebook')}
-          icon="calendar-refresh-outline"
+          icon={hasIcons ? 'calendar-refresh-outline' : undefined}
           isSmall
           style={styles.button}
           onPress={() => navigation.navigate('AppointmentEdit', { clientId, isRebook: true })}
         />
         <Button
           label={t('clients.card.addVisit')}
-          icon="plus"
+          icon={hasIcons ? 'plus' : undefined}
           variant="secondary"
           isSmall
           style={styles.button}
@@ -61,5 +65,5 @@ export function ClientActions({ card }: { card: ClientCard }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
