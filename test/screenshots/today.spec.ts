@@ -16,7 +16,7 @@ test('a working day', async ({ phone, capture, themeId }) => {
   await phone.launch(await createAccount({ themeId, hasSalonData: true }));
   await expect(phone.getText('Later today')).toBeVisible();
   await capture('morning');
-  await phone.getText('Due back').evaluate(heading => heading.scrollIntoView());
+  await phone.tap(/^1\s*Birthday$/);
   await capture('follow-ups');
   await phone.tap('Add something new');
   await capture('add-sheet');

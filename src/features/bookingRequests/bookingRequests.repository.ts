@@ -32,6 +32,8 @@ export const REQUEST_TABLES: readonly TableName[] = [
   'service',
 ];
 
+const PREVIEW_COUNT = 3;
+
 // One device can decline a request while another accepts it. The appointment decides.
 const HAS_APPOINTMENT =
   'EXISTS (SELECT 1 FROM appointment WHERE bookingRequestId = bookingRequest.id)';
@@ -54,6 +56,13 @@ export async function listRequests(
   const clauses = `WHERE ${STATUS_CONDITIONS[status]} ORDER BY createdAt DESC, id LIMIT ? OFFSET ?`;
   const requests = await listRecords(database, 'bookingRequest', clauses, [limit, offset]);
   return requests.map(request => ({ ...request, status }));
+}
+
+export async function readPendingRequests(database: SqlExecutor) {
+  return {
+    newest: await listRequests(database, 'pending', { limit: PREVIEW_COUNT, offset: 0 }),
+    totalCount: await countPendingRequests(database),
+  };
 }
 
 async function findRequestConflict(database: SqlExecutor, request: BookingRequest) {

@@ -42,54 +42,55 @@ export function TodayScreen() {
   const contentPadding = useContentPadding();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
-  const sectionOffsets = useRef({ body: 0, birthdays: 0 });
+  const content = useRef<View>(null);
+  const birthdaySection = useRef<View>(null);
   useScrollToTop(scrollView);
 
   const agenda = createAgenda(appointments ?? [], now);
   const isLoaded = appointments !== undefined && hasSynced !== undefined;
 
   function scrollToBirthdays(): void {
-    const { body, birthdays } = sectionOffsets.current;
-    scrollView.current?.scrollTo({ y: body + birthdays, animated: !isMotionReduced });
+    if (!content.current) return;
+    birthdaySection.current?.measureLayout(content.current, (_x, y) =>
+      scrollView.current?.scrollTo({ y, animated: !isMotionReduced }),
+    );
   }
 
   return (
     <TodayScrollView ref={scrollView}>
-      <TodayHero>{isLoaded && <HeroContent agenda={agenda} hasSynced={hasSynced} />}</TodayHero>
-      <Column
-        gap="md"
-        style={[styles.body, contentPadding]}
-        onLayout={event => (sectionOffsets.current.body = event.nativeEvent.layout.y)}
-      >
-        <OfflineBanner />
-        <RunningTimerBanner />
-        <OverlapBanner />
-        {hasSynced && (
-          <CountTiles
-            requestCount={pendingRequests?.totalCount ?? 0}
-            birthdayCount={birthdayClients.length}
-            onPressBirthdays={scrollToBirthdays}
-          />
-        )}
-        <AwaitingCheckoutSection appointments={agenda.awaitingCheckout} />
-        {agenda.remaining.length > 0 && (
-          <RemainingSection
-            agenda={agenda}
-            birthdayClientIds={birthdayClients.map(client => client.id)}
-          />
-        )}
-        <SetupChecklist />
-        {isLoaded && hasSynced && agenda.remaining.length === 0 && <TomorrowSection />}
-        <RemindersCard />
-        {birthdayClients.length > 0 && (
-          <View onLayout={event => (sectionOffsets.current.birthdays = event.nativeEvent.layout.y)}>
-            <BirthdaySection clients={birthdayClients} />
-          </View>
-        )}
-        <PendingRequestSection requests={pendingRequests?.newest ?? []} />
-        <RebookDueSection />
-        <ClosedSection appointments={agenda.closed} />
-      </Column>
+      <View ref={content} collapsable={false}>
+        <TodayHero>{isLoaded && <HeroContent agenda={agenda} hasSynced={hasSynced} />}</TodayHero>
+        <Column gap="md" style={[styles.body, contentPadding]}>
+          <OfflineBanner />
+          <RunningTimerBanner />
+          <OverlapBanner />
+          {hasSynced && (
+            <CountTiles
+              requestCount={pendingRequests?.totalCount ?? 0}
+              birthdayCount={birthdayClients.length}
+              onPressBirthdays={scrollToBirthdays}
+            />
+          )}
+          <AwaitingCheckoutSection appointments={agenda.awaitingCheckout} />
+          {agenda.remaining.length > 0 && (
+            <RemainingSection
+              agenda={agenda}
+              birthdayClientIds={birthdayClients.map(client => client.id)}
+            />
+          )}
+          <SetupChecklist />
+          {isLoaded && hasSynced && agenda.remaining.length === 0 && <TomorrowSection />}
+          <RemindersCard />
+          {birthdayClients.length > 0 && (
+            <View ref={birthdaySection} collapsable={false}>
+              <BirthdaySection clients={birthdayClients} />
+            </View>
+          )}
+          <PendingRequestSection requests={pendingRequests?.newest ?? []} />
+          <RebookDueSection />
+          <ClosedSection appointments={agenda.closed} />
+        </Column>
+      </View>
     </TodayScrollView>
   );
 }
