@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createAccount } from './support/serverApi';
+import { createAccount, listServerRecords, pushRecord } from './support/serverApi';
 import { pushBooking } from './support/workday';
 
 test('the next client’s last formula is one tap from launch', async ({ phone }) => {
@@ -59,4 +59,17 @@ test('time off names the appointments inside it, and saves', async ({ phone }) =
   await expect(phone.getButton(/Maya Chen/)).toBeVisible();
   await phone.tap('Save time off');
   await expect(phone.getText('Apr 20 – Apr 22')).toBeVisible();
+});
+
+test('deleting a service removes it from the menu and the server', async ({ phone }) => {
+  const account = await createAccount();
+  await pushRecord(account, 'service', { name: 'Gloss', durationMin: 60 });
+  await phone.launch(account);
+  await phone.openTab('More');
+  await phone.tap(/Services/);
+  await phone.tap(/Gloss/);
+  await phone.tap('Delete service');
+  await phone.tap('Delete');
+  await expect(phone.getText('Build your service menu')).toBeVisible();
+  await expect.poll(() => listServerRecords(account, 'service')).toEqual([]);
 });

@@ -29,6 +29,9 @@ test('a working day', async ({ phone, capture, themeId }) => {
   await capture('reminders-progress');
   await phone.tap('Back');
 
+  await phone.tap('Last formula');
+  await phone.tap(/Start timer/);
+  await phone.tap('Close');
   await phone.setNow('2027-04-13T15:40:00Z');
   await phone.getText('Juniper Hair').scrollIntoViewIfNeeded();
   await expect(phone.getText(/processing now/)).toBeVisible();
@@ -150,4 +153,25 @@ test('long content and conflicts', async ({ phone, capture, themeId }) => {
   await phone.tap(/Requests/);
   await expect(phone.getText(/This time has passed/)).toBeVisible();
   await capture('requests-unavailable');
+});
+
+test('the end of the day', async ({ phone, capture, themeId }) => {
+  const account = await createAccount({ themeId });
+  const { appointmentId } = await pushBooking(
+    account,
+    { name: 'Maya Chen' },
+    '2027-04-13T13:00:00Z',
+  );
+  await pushRecord(account, 'appointment', { status: 'completed' }, appointmentId);
+  await pushBooking(
+    account,
+    { name: 'Ruth Okafor', phone: '+13125550107' },
+    '2027-04-14T15:00:00Z',
+  );
+  await phone.launch(account);
+  await expect(phone.getText('That’s a wrap')).toBeVisible();
+  await capture('finished');
+  await phone.tap(/Remind tomorrow’s clients/);
+  await phone.tap('Mark as reminded');
+  await capture('reminders-finished');
 });

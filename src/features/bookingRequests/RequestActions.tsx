@@ -1,11 +1,13 @@
 import type { BookingRequest } from '@foilio/domain/entities/scheduling';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../core/session/useNow';
 import { useFormatters } from '../../core/session/useStylist';
 import { Banner } from '../../ui/components/Banner';
 import { Button, type ButtonProps } from '../../ui/components/Button';
 import { Row } from '../../ui/layout/Stacks';
+import { spacing } from '../../ui/tokens';
 import { getClientName } from '../appointments/getClientName';
 import type { RequestListItem } from './bookingRequests.repository';
 
@@ -31,7 +33,7 @@ function ActionButton({ action, request, variant = 'secondary', onPress }: Actio
       accessibilityLabel={t('today.requests.actionLabel', { action: label, name: request.name })}
       variant={variant}
       isSmall
-      isFlexible
+      style={styles.button}
       onPress={onPress}
     />
   );
@@ -61,7 +63,7 @@ function PendingActions({ item: { request, conflict }, onDecline }: RequestActio
           })}
         />
       )}
-      <Row align="stretch" gap="xs">
+      <Row gap="xs" style={styles.buttons}>
         <ActionButton action="decline" request={request} onPress={() => onDecline(request)} />
         <ActionButton
           action="otherTime"
@@ -115,7 +117,7 @@ export function RequestActions(props: RequestActionsProps) {
   if (request.status === 'pending') return <PendingActions {...props} />;
   if (request.status === 'accepted') return <AcceptedActions {...props} />;
   return (
-    <Row align="stretch" gap="xs">
+    <Row gap="xs" style={styles.buttons}>
       <ActionButton action="undo" request={request} onPress={() => props.onUndoDecline(request)} />
       <ActionButton
         action="sendText"
@@ -125,3 +127,8 @@ export function RequestActions(props: RequestActionsProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});

@@ -12,33 +12,63 @@ import { View } from 'react-native';
 import { useNow } from '../../core/session/useNow';
 import { useFormatters, useStylist } from '../../core/session/useStylist';
 import { Card } from '../../ui/components/Card';
+import { IconButton } from '../../ui/components/IconButton';
 import { ListRow } from '../../ui/components/ListRow';
 import { Text } from '../../ui/components/Text';
 import { Row } from '../../ui/layout/Stacks';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { StatusBadge } from '../appointments/StatusBadge';
+import { useSendText } from '../messages/useSendText';
+import { useSmsBody } from '../messages/useSmsBody';
 import { PostPhoto } from '../photos/PostPhoto';
 import type { RequestListItem } from './bookingRequests.repository';
 
-function RequestAge({ createdAt }: Pick<BookingRequest, 'createdAt'>) {
+function useRequestAge({ createdAt }: BookingRequest): string {
   const { t } = useTranslation();
   const { timeZone } = useStylist();
   const now = useNow();
+  const minuteCount = Math.floor(countMinutesBetween(createdAt, now));
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return t('today.requests.received.justNow');
+  if (hourCount < 1) return t('today.requests.received.minutes', { count: minuteCount });
+  if (hourCount < 24) return t('today.requests.received.hours', { count: hourCount });
+  return formatShortDate(toLocalDate(createdAt, timeZone), toLocalDate(now, timeZone));
+}
 
-  function formatAge(): string {
-    const minuteCount = Math.floor(countMinutesBetween(createdAt, now));
-    if (minuteCount < 1) return t('today.requests.received.justNow');
-    if (minuteCount < 60) return t('today.requests.received.minutes', { count: minuteCount });
-    const hourCount = Math.floor(minuteCount / 60);
-    if (hourCount < 24) return t('today.requests.received.hours', { count: hourCount });
-    return formatShortDate(toLocalDate(createdAt, timeZone), toLocalDate(now, timeZone));
-  }
+function VisitorHeader({ item: { request, clientsWithSamePhone } }: { item: RequestListItem }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { country } = useStylist();
+  const age = useRequestAge(request);
+  const sendText = useSendText();
+  const createSmsBody = useSmsBody();
+  const { name, phone } = request;
+  const clientNames = clientsWithSamePhone.map(client => client.name).join(', ');
 
   return (
-    <Text variant="caption" color="textMuted">
-      {formatAge()}
-    </Text>
+    <Row align="flex-start">
+      <View style={styles.visitor}>
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          selectable
+        >{`${formatPhone(phone, country)} · ${age}`}</Text>
+        {clientNames ? (
+          <Text variant="caption" color="accentText" numberOfLines={2}>
+            {t('today.requests.samePhone', { names: clientNames })}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon="message-text-outline"
+        label={t('today.requests.reply', { name })}
+        onPress={() => void sendText(phone, createSmsBody('requestReply', name))}
+      />
+    </Row>
   );
 }
 
@@ -109,24 +139,11 @@ function RequestedPost({ post }: { post: Post }) {
 export function RequestCard({ item, children }: { item: RequestListItem; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { country } = useStylist();
-  const { request, post, clientsWithSamePhone } = item;
-  const names = clientsWithSamePhone.map(client => client.name).join(', ');
+  const { request, post } = item;
 
   return (
     <Card style={styles.card}>
-      <Row align="flex-start">
-        <View style={styles.visitor}>
-          <Text variant="title" role="heading" numberOfLines={2}>
-            {request.name}
-          </Text>
-          <Text variant="caption" color="textMuted" selectable>
-            {formatPhone(request.phone, country)}
-            {names ? ` · ${t('today.requests.samePhone', { names })}` : null}
-          </Text>
-        </View>
-        <RequestAge createdAt={request.createdAt} />
-      </Row>
+      <VisitorHeader item={item} />
       <View style={styles.details}>
         <RequestedTime item={item} />
         {post && <RequestedPost post={post} />}

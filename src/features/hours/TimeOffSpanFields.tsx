@@ -1,9 +1,11 @@
+import { formatShortDate } from '@foilio/domain/formatters';
 import {
   moveTimeOffSpan,
   type TimeOffSpan,
   type TimeOffSpanError,
 } from '@foilio/domain/scheduling/timeOffSpan';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../core/session/useNow';
 import { useStylist } from '../../core/session/useStylist';
 import { Banner } from '../../ui/components/Banner';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
@@ -19,6 +21,7 @@ interface TimeOffSpanFieldsProps {
 export function TimeOffSpanFields({ span, error, onChange }: TimeOffSpanFieldsProps) {
   const { t } = useTranslation();
   const { uses24HourClock } = useStylist();
+  const today = useToday();
   const isStartInvalid = error === 'nonexistentStart';
   const isEndInvalid = error !== undefined && !isStartInvalid;
 
@@ -36,12 +39,14 @@ export function TimeOffSpanFields({ span, error, onChange }: TimeOffSpanFieldsPr
         <DateField
           label={t('today.timeOff.startDate')}
           value={span.startDate}
+          valueText={formatShortDate(span.startDate, today)}
           isFlexible
           onChange={startDate => onChange(moveTimeOffSpan(span, startDate))}
         />
         <DateField
           label={t('today.timeOff.endDate')}
           value={span.endDate}
+          valueText={formatShortDate(span.endDate, today)}
           isInvalid={span.endDate < span.startDate}
           isFlexible
           onChange={endDate => onChange({ ...span, endDate })}

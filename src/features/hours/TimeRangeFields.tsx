@@ -20,7 +20,8 @@ function splitTimeRange(range: TimeRange): TimeRange[] | null {
   const startMinute = toMinuteOfDay(range.start);
   const durationMin = toMinuteOfDay(range.end) - startMinute;
   if (durationMin < MIN_SPLITTABLE_DURATION_MIN) return null;
-  const breakStartMinute = startMinute + Math.floor((durationMin - BREAK_DURATION_MIN) / 120) * 60;
+  const hourCountBeforeBreak = Math.floor((durationMin - BREAK_DURATION_MIN) / 2 / 60);
+  const breakStartMinute = startMinute + hourCountBeforeBreak * 60;
   return [
     { start: range.start, end: toLocalTime(breakStartMinute) },
     { start: toLocalTime(breakStartMinute + BREAK_DURATION_MIN), end: range.end },
@@ -60,9 +61,11 @@ export function TimeRangeFields({ ranges, onChange }: TimeRangeFieldsProps) {
           <Column key={index} gap="xs">
             {index > 0 && (
               <Row>
-                <Text variant="overline" color="textMuted" style={{ flex: 1 }}>
-                  {t('today.hours.day.afterBreak')}
-                </Text>
+                <Column isFlexible>
+                  <Text variant="overline" color="textMuted">
+                    {t('today.hours.day.afterBreak')}
+                  </Text>
+                </Column>
                 <TextButton
                   label={t('today.hours.day.removeBreak')}
                   onPress={() => removeBreakBefore(index, range)}

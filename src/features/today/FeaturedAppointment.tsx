@@ -95,13 +95,13 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
           </Text>
         </View>
       </Touchable>
-      <Row align="stretch">
+      <Row align="stretch" style={styles.actions}>
         <Button
           label={t('today.hero.lastFormula')}
           icon="flask-outline"
           variant="heroPrimary"
           isSmall
-          isFlexible
+          style={styles.action}
           onPress={() => setSheet({ clientId, isVisible: true })}
         />
         <Button
@@ -109,7 +109,7 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
           icon="check"
           variant="heroSecondary"
           isSmall
-          isFlexible
+          style={styles.action}
           onPress={() => navigation.navigate('VisitLog', { appointmentId })}
         />
       </Row>
@@ -137,4 +137,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -21,13 +21,12 @@ import { saveTimeOff } from '../../features/hours/hours.repository';
 import { TimeOffSpanFields } from '../../features/hours/TimeOffSpanFields';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Button } from '../../ui/components/Button';
-import { IconButton } from '../../ui/components/IconButton';
+import { DeleteButton } from '../../ui/components/DeleteButton';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
 import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
 import { Screen } from '../../ui/layout/Screen';
-import { askConfirmation } from '../../ui/overlays/confirmation';
 
 const formSchema = z.object({ title: shortTextSchema.trim(), span: z.custom<TimeOffSpan>() });
 
@@ -50,18 +49,6 @@ function TimeOffForm({ baseline, date }: { baseline: TimeOff | null; date: Local
     if (range) saveMutation.mutate({ title, ...range }, { onSuccess: () => leaveForm() });
   });
 
-  async function confirmDeletion({ id, title }: TimeOff): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: title
-        ? t('today.timeOff.deleteNamedTitle', { title })
-        : t('today.timeOff.deleteTitle'),
-      message: t('today.timeOff.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(id, { onSuccess: () => leaveForm() });
-  }
-
   return (
     <Screen
       header={
@@ -70,10 +57,17 @@ function TimeOffForm({ baseline, date }: { baseline: TimeOff | null; date: Local
           backIcon="close"
           action={
             baseline && (
-              <IconButton
-                icon="trash-can-outline"
+              <DeleteButton
                 label={t('today.timeOff.delete')}
-                onPress={() => void confirmDeletion(baseline)}
+                title={
+                  baseline.title
+                    ? t('today.timeOff.deleteNamedTitle', { title: baseline.title })
+                    : t('today.timeOff.deleteTitle')
+                }
+                message={t('today.timeOff.deleteMessage')}
+                onConfirm={() =>
+                  deleteMutation.mutate(baseline.id, { onSuccess: () => leaveForm() })
+                }
               />
             )
           }

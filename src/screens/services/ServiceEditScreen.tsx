@@ -18,7 +18,7 @@ import { TimingFields } from '../../features/services/TimingFields';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
-import { IconButton } from '../../ui/components/IconButton';
+import { DeleteButton } from '../../ui/components/DeleteButton';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { StepperField } from '../../ui/forms/StepperField';
 import { SwitchRow } from '../../ui/forms/SwitchRow';
@@ -26,7 +26,6 @@ import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
 import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
 import { Screen } from '../../ui/layout/Screen';
-import { askConfirmation } from '../../ui/overlays/confirmation';
 
 function ServiceForm({ baseline }: { baseline: Service | null }) {
   const { t } = useTranslation();
@@ -42,16 +41,6 @@ function ServiceForm({ baseline }: { baseline: Service | null }) {
   );
   const deleteMutation = useWriteMutation((writer, id: string) => writer.delete('service', id));
 
-  async function confirmDeletion(service: Service): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('today.services.form.deleteTitle', { name: service.name }),
-      message: t('today.services.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(service.id, { onSuccess: () => leaveForm() });
-  }
-
   return (
     <Screen
       header={
@@ -60,10 +49,13 @@ function ServiceForm({ baseline }: { baseline: Service | null }) {
           backIcon="close"
           action={
             baseline && (
-              <IconButton
-                icon="trash-can-outline"
+              <DeleteButton
                 label={t('today.services.form.delete')}
-                onPress={() => void confirmDeletion(baseline)}
+                title={t('today.services.form.deleteTitle', { name: baseline.name })}
+                message={t('today.services.form.deleteMessage')}
+                onConfirm={() =>
+                  deleteMutation.mutate(baseline.id, { onSuccess: () => leaveForm() })
+                }
               />
             )
           }

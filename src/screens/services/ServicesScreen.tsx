@@ -86,7 +86,7 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>) {
             isFlexible
             onPress={openStarters}
           />
-          <Button label={t('today.services.add')} icon="plus" isFlexible onPress={openNewService} />
+          <Button label={t('today.services.add')} isFlexible onPress={openNewService} />
         </Row>
       }
     >

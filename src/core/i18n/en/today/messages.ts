@@ -11,6 +11,7 @@ export const messages = {
     birthday: 'Happy birthday, {firstName}! Wishing you a wonderful day, from {businessName}.',
     rebookDue:
       'Hi {firstName}, it’s {businessName}. It’s about time for your next visit. Want me to save you a spot?',
+    requestReply: 'Hi {firstName}, it’s {businessName}. Thank you for your booking request! ',
     decline:
       'Hi {firstName}, thank you for your request at {businessName}. I’m sorry, I can’t do {date} at {time}. Would another time work for you?',
     declinePassed:
