@@ -157,12 +157,14 @@ test('long content and conflicts', async ({ phone, capture, themeId }) => {
 
 test('the end of the day', async ({ phone, capture, themeId }) => {
   const account = await createAccount({ themeId });
-  const { appointmentId } = await pushBooking(
-    account,
-    { name: 'Maya Chen' },
-    '2027-04-13T13:00:00Z',
-  );
-  await pushRecord(account, 'appointment', { status: 'completed' }, appointmentId);
+  const clientId = await pushRecord(account, 'client', { name: 'Maya Chen' });
+  await pushRecord(account, 'appointment', {
+    clientId,
+    service: 'Blowout',
+    start: '2027-04-13T13:00:00Z',
+    durationMin: 45,
+    status: 'completed',
+  });
   await pushBooking(
     account,
     { name: 'Ruth Okafor', phone: '+13125550107' },
