@@ -127,3 +127,14 @@ test('restoring a cancelled appointment runs the conflict check', async ({ phone
   await expect(phone.getText('11:00 AM–11:30 AM')).toBeVisible();
   await expect(phone.getButton('Check out')).toBeVisible();
 });
+
+test('a drag to the bottom edge scrolls the timeline to later hours', async ({ phone, page }) => {
+  await phone.launch((await createSalon()).account);
+  await phone.openTab('Calendar');
+  const block = phone.getButton(/^Maya Chen,/);
+
+  await dragBlock(phone, block, '10:00 AM', { x: 0, y: 4.5 * HOUR_HEIGHT });
+  await expect(phone.getButton('Book Tue, Apr 13 at 11:30 PM')).toBeInViewport();
+  await page.mouse.up();
+  await expect(block).toHaveAccessibleName(/^Maya Chen, Gloss, 11:\d\d PM/);
+});

@@ -1,12 +1,12 @@
 import { dragBlock, openCalendarView } from '../e2e/support/calendarActions';
-import { createAccount, pushRecord } from '../e2e/support/serverApi';
+import { createAccount, postJson, pushRecord } from '../e2e/support/serverApi';
 import { test } from './fixtures';
 
 test('a busy calendar', async ({ phone, page, capture, themeId }) => {
   await phone.launch(await createAccount({ themeId, hasSalonData: true }));
   await phone.openTab('Calendar');
   await capture('day');
-  await dragBlock(phone, phone.getButton(/^Theo Park,/), '10:30 AM', { x: 0, y: 66 });
+  await dragBlock(phone, phone.getButton(/^Theo Park,/), '10:30 AM', { x: 0, y: -44 });
   await capture('drag');
   await page.mouse.up();
   await capture('drag-conflict');
@@ -84,4 +84,23 @@ test('overlaps, long names and cancellations', async ({ phone, capture, themeId 
   await capture('overnight');
   await openCalendarView(phone, 'Week');
   await capture('week-time-off');
+});
+
+test('accepting a booking request', async ({ phone, capture, themeId }) => {
+  const account = await createAccount({ themeId });
+  await pushRecord(account, 'client', { name: 'Maya Chen', phone: '+13125550100' });
+  await postJson(`/public/${account.stylist.handle}/requests`, {
+    name: 'Lily Chen',
+    phone: '+13125550100',
+    preferredStart: '2027-04-15T19:00:00Z',
+    service: 'Gloss',
+    message: 'My sister Maya sent me.',
+  });
+  await phone.launch(account);
+  await phone.openTab('More');
+  await phone.tap(/^Booking requests/);
+  await phone.tap(/^Accept/);
+  await capture('accept');
+  await phone.tap('Save appointment');
+  await capture('accepted');
 });

@@ -1,8 +1,10 @@
 import { isActiveAppointment } from '@foilio/domain/scheduling/conflicts';
+import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../core/session/useStylist';
+import { useToday } from '../../core/session/useNow';
+import { useFormatters, useStylist } from '../../core/session/useStylist';
 import { AppointmentActionSheet } from '../../features/appointments/detail/AppointmentActionSheet';
 import { AppointmentClientCard } from '../../features/appointments/detail/AppointmentClientCard';
 import { AppointmentSummaryCard } from '../../features/appointments/detail/AppointmentSummaryCard';
@@ -26,6 +28,8 @@ import { Row } from '../../ui/layout/Stacks';
 export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'AppointmentDetail'>) {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
+  const { timeZone } = useStylist();
+  const today = useToday();
   const { appointmentId } = route.params;
   const detail = useAppointmentDetail(appointmentId);
   const { applyUpdate, conflictSheet } = useAppointmentUpdate();
@@ -36,8 +40,12 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
 
   const { appointment, visitId, overlap } = detail;
   const { client, clientId } = appointment;
+  const isBooked = appointment.status === 'booked';
+  // Before the day of the appointment, the next step is the text and not the check-out.
+  const isConfirmationPrimary =
+    isBooked && Boolean(client?.phone) && toLocalDate(appointment.start, timeZone) > today;
 
-  function getPrimaryAction(): ButtonProps {
+  function getStatusAction(): ButtonProps {
     if (visitId) {
       return {
         label: t('appointments.detail.viewVisit'),
@@ -73,7 +81,13 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
           }
         />
       }
-      footer={<Button {...getPrimaryAction()} />}
+      footer={
+        isConfirmationPrimary ? (
+          <SendConfirmationButton appointment={appointment} client={client} variant="primary" />
+        ) : (
+          <Button {...getStatusAction()} />
+        )
+      }
     >
       <AllergyBanner client={client} />
       {overlap && (
@@ -90,6 +104,9 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
       )}
       {client && <AppointmentClientCard client={client} />}
       <AppointmentSummaryCard appointment={appointment} />
+      {isBooked && !isConfirmationPrimary && (
+        <SendConfirmationButton appointment={appointment} client={client} />
+      )}
       {appointment.note ? (
         <Card>
           <Text variant="overline" color="textMuted">
@@ -98,9 +115,6 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
           <Text selectable>{appointment.note}</Text>
         </Card>
       ) : null}
-      {appointment.status === 'booked' && (
-        <SendConfirmationButton appointment={appointment} client={client} />
-      )}
       <Row align="stretch">
         <Button
           label={t('common.edit')}
@@ -129,6 +143,7 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
         variant="secondary"
         onPress={() => setOpenSheet('formula')}
       />
+      {isConfirmationPrimary && <Button {...getStatusAction()} variant="secondary" />}
       <LastFormulaSheet
         clientId={clientId}
         isVisible={openSheet === 'formula'}

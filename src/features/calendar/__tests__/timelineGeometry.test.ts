@@ -1,4 +1,4 @@
-import { applyDragOffset, getDragOffset } from '../timeline/timelineGeometry';
+import { applyDragOffset, getAutoScrollOffset, getDragOffset } from '../timeline/timelineGeometry';
 
 describe('getDragOffset', () => {
   const geometry = { minuteHeight: 1, columnWidth: 50, columnCount: 7 };
@@ -20,6 +20,22 @@ describe('getDragOffset', () => {
       dayCount: -1,
       minuteCount: -605,
     });
+  });
+});
+
+describe('getAutoScrollOffset', () => {
+  const viewport = { offsetY: 800, height: 500, contentHeight: 2000 };
+
+  it('scrolls down while the finger is dragged to the bottom edge', () => {
+    expect(getAutoScrollOffset(viewport, 200, 280)).toBeGreaterThan(viewport.offsetY);
+  });
+
+  it('does not scroll for a block that is only lifted near an edge', () => {
+    expect(getAutoScrollOffset(viewport, 480, 0)).toBe(viewport.offsetY);
+  });
+
+  it('stops at the top of the timeline', () => {
+    expect(getAutoScrollOffset({ ...viewport, offsetY: 2 }, 200, -190)).toBe(0);
   });
 });
 

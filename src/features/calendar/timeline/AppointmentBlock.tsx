@@ -19,6 +19,7 @@ import { ProcessingGapButton } from './ProcessingGapButton';
 import { ProcessingStripes } from './ProcessingStripes';
 import { applyDragOffset, getSpanFrame, type TimelineGeometry } from './timelineGeometry';
 import { DRAG_DELAY_MS, useBlockDrag } from './useBlockDrag';
+import type { TimelineScroller } from './useTimelineScroll';
 
 const MIN_BLOCK_HEIGHT = 18;
 // A long press belongs to the drag. Handling it here keeps its release from counting as a tap.
@@ -28,10 +29,17 @@ interface AppointmentBlockProps {
   entry: PositionedEntry;
   columnIndex: number;
   geometry: TimelineGeometry;
+  scroller: TimelineScroller;
   onMove: (appointment: AppointmentWithClient, target: LocalDateTime) => Promise<void>;
 }
 
-export function AppointmentBlock({ entry, columnIndex, geometry, onMove }: AppointmentBlockProps) {
+export function AppointmentBlock({
+  entry,
+  columnIndex,
+  geometry,
+  scroller,
+  onMove,
+}: AppointmentBlockProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -45,6 +53,7 @@ export function AppointmentBlock({ entry, columnIndex, geometry, onMove }: Appoi
     isEnabled: status === 'booked',
     origin: { columnIndex, startMinute: span.startMinute },
     geometry,
+    scroller,
     onDrop: offset => onMove(appointment, applyDragOffset(localStart, offset)),
   });
 
@@ -115,7 +124,11 @@ export function AppointmentBlock({ entry, columnIndex, geometry, onMove }: Appoi
 
 const useStyles = createStyles(colors => ({
   frame: { position: 'absolute', borderRadius: radii.thumbnail },
-  lifted: { zIndex: 1, boxShadow: '0 8px 20px rgba(0, 0, 0, 0.3)' },
+  lifted: {
+    zIndex: 1,
+    backgroundColor: colors.background,
+    boxShadow: '0 8px 20px rgba(0, 0, 0, 0.3)',
+  },
   block: {
     flex: 1,
     overflow: 'hidden',

@@ -5,7 +5,7 @@ import {
   toLocalDateTime,
   type LocalDateTime,
 } from '@foilio/domain/time/timeZone';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -25,6 +25,7 @@ import { MINUTES_PER_DAY } from './daySpans';
 import { getFocusMinute } from './getFocusMinute';
 import { HOUR_AXIS_WIDTH, HourGrid } from './HourGrid';
 import { TimeOffBlock } from './TimeOffBlock';
+import { useTimelineScroll } from './useTimelineScroll';
 
 // Half an hour of a day, and an hour of a week, are at least one touch target high.
 const DAY_HOUR_HEIGHT = 88;
@@ -54,8 +55,7 @@ export function Timeline({ dateRange, schedule }: TimelineProps) {
   const { timeZone, workingHours } = useStylist();
   const { width, fontScale } = useWindowDimensions();
   const { applyUpdate, conflictSheet } = useAppointmentUpdate();
-  const scrollView = useRef<ScrollView>(null);
-  const [hasContentSize, setHasContentSize] = useState(false);
+  const { scroller, hasContentSize, scrollViewProps } = useTimelineScroll();
 
   const dates = listDates(dateRange);
   const isWeek = dates.length > 1;
@@ -71,7 +71,7 @@ export function Timeline({ dateRange, schedule }: TimelineProps) {
   const focusMinute = getFocusMinute(layouts, workingHours, now);
 
   const scrollToFocus = useEffectEvent(() =>
-    scrollView.current?.scrollTo({ y: focusMinute * geometry.minuteHeight, animated: false }),
+    scroller.scrollTo(focusMinute * geometry.minuteHeight),
   );
   const isReady = hasContentSize && schedule !== undefined;
   useEffect(() => {
@@ -87,8 +87,7 @@ export function Timeline({ dateRange, schedule }: TimelineProps) {
   return (
     <>
       <ScrollView
-        ref={scrollView}
-        onContentSizeChange={() => setHasContentSize(true)}
+        {...scrollViewProps}
         style={!hasContentSize && styles.hidden}
         contentContainerStyle={[styles.content, insets]}
       >
@@ -120,6 +119,7 @@ export function Timeline({ dateRange, schedule }: TimelineProps) {
                 entry={entry}
                 columnIndex={columnIndex}
                 geometry={geometry}
+                scroller={scroller}
                 onMove={moveAppointment}
               />
             )),

@@ -2,8 +2,12 @@ import { addDays } from '@foilio/domain/time/localDate';
 import { toLocalTime, toMinuteOfDay } from '@foilio/domain/time/localTime';
 import type { LocalDateTime } from '@foilio/domain/time/timeZone';
 import { MINUTES_PER_DAY, type DaySpan } from './daySpans';
+import type { Viewport } from './useTimelineScroll';
 
 const DRAG_STEP_MIN = 15;
+const AUTO_SCROLL_EDGE = 48;
+const AUTO_SCROLL_MIN_DRAG = 12;
+const AUTO_SCROLL_STEP = 5;
 
 export interface TimelineGeometry {
   minuteHeight: number;
@@ -54,4 +58,21 @@ export function applyDragOffset(start: LocalDateTime, offset: DragOffset): Local
   const carriedDayCount = Math.floor(totalMinute / MINUTES_PER_DAY);
   const date = addDays(start.date, offset.dayCount + carriedDayCount);
   return { date, time: toLocalTime(totalMinute - carriedDayCount * MINUTES_PER_DAY) };
+}
+
+/** The next scroll offset while a finger that was put down at `liftY` is dragged toward an edge. */
+export function getAutoScrollOffset(
+  viewport: Viewport,
+  liftY: number,
+  translationY: number,
+): number {
+  const { offsetY, height, contentHeight } = viewport;
+  const touchY = liftY + translationY;
+  if (translationY < -AUTO_SCROLL_MIN_DRAG && touchY < AUTO_SCROLL_EDGE) {
+    return Math.max(0, offsetY - AUTO_SCROLL_STEP);
+  }
+  if (translationY > AUTO_SCROLL_MIN_DRAG && touchY > height - AUTO_SCROLL_EDGE) {
+    return Math.min(contentHeight - height, offsetY + AUTO_SCROLL_STEP);
+  }
+  return offsetY;
 }
