@@ -58,12 +58,13 @@ export async function listUpcomingOverlaps(
   database: SqlExecutor,
   now: Instant,
 ): Promise<OverlappingPair[]> {
+  // Without INDEXED BY, SQLite builds a temporary index on status from the whole table.
   const candidates = await listRecords(
     database,
     'appointment',
     `WHERE id IN (
       SELECT pair.value FROM appointment earlier
-      JOIN appointment later ON later.start >= earlier.start
+      JOIN appointment later INDEXED BY appointmentByStart ON later.start >= earlier.start
         AND later.start < ${getEndSql('earlier')} AND later.id <> earlier.id
       JOIN json_each(json_array(earlier.id, later.id)) pair
       WHERE earlier.start > ? AND earlier.start < ?
