@@ -1,5 +1,6 @@
 import { useBirthdayReminders } from '../features/birthdays/useBirthdayReminders';
 import { useBookingRequestNotifications } from '../features/bookingRequests/useBookingRequestNotifications';
+import { useTimerNotifications } from '../features/formulas/useTimerNotifications';
 import { usePurchaseUpdates } from '../features/plan/usePurchaseUpdates';
 import { useSyncScheduler } from '../features/sync/useSyncScheduler';
 import { useUploadQueue } from '../features/uploads/useUploadQueue';
@@ -9,6 +10,7 @@ export function AccountTasks() {
   useSyncScheduler();
   useUploadQueue();
   useBirthdayReminders();
+  useTimerNotifications();
   useBookingRequestNotifications();
   usePurchaseUpdates();
   return null;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityInput, EntityName } from '@foilio/domain/entities/entities';
 import type { SyncResponse } from '@foilio/domain/sync/protocol';
+import { toInstant } from '@foilio/domain/time/instant';
 import type { DevAccount, DevAccountOptions } from '../../../dev/seed/createDevAccount';
 import { TEST_NOW } from '../../support/testClock';
 
@@ -30,6 +31,8 @@ export function createAccount(options: DevAccountOptions = {}): Promise<DevAccou
   return postJson('/dev/accounts', options);
 }
 
+let pushCount = 0;
+
 /** Writes a record as another device would, and returns its id. With `id`, it edits that record. */
 export async function pushRecord<Name extends EntityName>(
   account: DevAccount,
@@ -37,7 +40,9 @@ export async function pushRecord<Name extends EntityName>(
   payload: Partial<EntityInput<Name>>,
   id: string = randomUUID(),
 ): Promise<string> {
-  const op = { id: randomUUID(), entity, entityId: id, op: 'upsert', payload, createdAt: TEST_NOW };
+  // Equal timestamps would let a random op id decide between two pushes.
+  const createdAt = toInstant(Date.parse(TEST_NOW) + pushCount++);
+  const op = { id: randomUUID(), entity, entityId: id, op: 'upsert', payload, createdAt };
   const { rejectedOps } = await postJson<SyncResponse>('/sync', { ops: [op] }, account.token);
   if (rejectedOps[0]) throw new Error(rejectedOps[0].message);
   return id;
