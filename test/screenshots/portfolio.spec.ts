@@ -37,6 +37,14 @@ test('filled portfolio', async ({ phone, capture, themeId }) => {
   await phone.tap(/^Results:/);
   await capture('results');
   await phone.tap('Share your page');
+  await phone.tap(/Edit your page/);
+  await phone.tap('Add logo');
+  await phone.tap('Take photo');
+  await phone.getButton('Use photo').hover();
+  await capture('logo-crop');
+  await phone.tap('Use photo');
+  await expect(phone.getButton('Change logo')).toBeVisible();
+  await phone.tap(/^Save/);
   await capture('share-link');
   await saveExport(phone, /Print or save/, 'qr-code.png');
   await phone.tap('Back');
@@ -55,6 +63,9 @@ test('filled portfolio', async ({ phone, capture, themeId }) => {
   await phone.tap('Delete post');
   await capture('delete');
   await phone.tap('Cancel');
+  await phone.tap('Studio');
+  await saveExport(phone, 'Share image', 'logo.png');
+  await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Lookbook');
   await expect(phone.page.getByRole('progressbar')).toBeVisible();

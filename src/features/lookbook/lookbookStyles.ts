@@ -3,6 +3,7 @@ import type { ThemeColors } from '@foilio/domain/themes';
 /** Lengths are in cqw, hundredths of the page's width, so a web view's print scale has no effect. */
 export function buildLookbookCss(colors: ThemeColors): string {
   return `
+    html { background: ${colors.background}; }
     .page { container-type: inline-size; color: ${colors.text}; background: ${colors.background}; overflow-wrap: anywhere; }
     .sheet { position: absolute; inset: 0; display: flex; flex-direction: column; font-size: 2cqw; line-height: 1.45; }
     .hero { color: ${colors.onHero}; background: ${colors.hero}; }

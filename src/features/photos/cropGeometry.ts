@@ -1,6 +1,6 @@
 import type { CropRectangle, ImageSize } from '../../core/device/media.types';
 
-export const MAX_ZOOM = 3;
+const MAX_ZOOM = 3;
 
 /** At zoom 1 the image just covers the frame. Offsets are points from the frame's center. */
 export interface CropTransform {

@@ -1,13 +1,17 @@
 import { i18n } from '../../core/i18n/i18n';
 import type { Metrics } from './portfolioMetrics.repository';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** For example `214 views · 9 requests · 7 booked`. */
 export function formatMetrics({ viewCount, requestCount, bookingCount }: Metrics): string {
   return [
     i18n.t('portfolio.metrics.viewCount', { count: viewCount }),
     i18n.t('portfolio.metrics.requestCount', { count: requestCount }),
     i18n.t('portfolio.metrics.bookingCount', { count: bookingCount }),
-  ].join(' · ');
+  ]
+    .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
 }
 
 /** The request count, else the view count, else null. */

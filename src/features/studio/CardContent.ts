@@ -5,7 +5,8 @@ export interface CardContent {
   format: CardFormat;
   beforeUri: string | null;
   afterUri: string;
-  caption: string;
+  /** The post's caption, or empty when it is too long to fit. */
+  headline: string;
   /** Null draws the business's initials. */
   logoUri: string | null;
   showsLogo: boolean;

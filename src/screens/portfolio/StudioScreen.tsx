@@ -8,6 +8,7 @@ import { useDevice } from '../../core/device/DeviceServices';
 import { useRecord } from '../../core/query/useLocalQuery';
 import { useStylist } from '../../core/session/useStylist';
 import { useIsPro } from '../../features/plan/useIsPro';
+import { isCaptionTitle } from '../../features/posts/isCaptionTitle';
 import { PostPickerSheet } from '../../features/posts/PostPickerSheet';
 import { usePosts } from '../../features/posts/usePosts';
 import { CardFilesFallback } from '../../features/studio/CardFilesFallback';
@@ -98,7 +99,11 @@ function StudioEditor({ post, onSelectPost }: { post: Post; onSelectPost: (id: s
             <CardPreview
               ref={cardRef}
               layout={layout}
-              content={{ ...cardFiles.data, ...options, caption: post.caption }}
+              content={{
+                ...cardFiles.data,
+                ...options,
+                headline: isCaptionTitle(post.caption) ? post.caption : '',
+              }}
               bounds={bounds}
             />
           </PendingImageContext>

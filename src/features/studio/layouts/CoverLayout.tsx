@@ -13,7 +13,7 @@ const ARCH_WIDTHS_PX = { square: 560, post: 700, story: 800 };
 
 /** A magazine cover: the caption as headline, over the after photo in an arch. */
 export function CoverLayout({ content }: { content: CardContent }) {
-  const { format, beforeUri, afterUri, caption } = content;
+  const { format, beforeUri, afterUri, headline } = content;
   const { t } = useTranslation();
   const styles = useStyles();
   const width = toPoints(ARCH_WIDTHS_PX[format]);
@@ -24,9 +24,9 @@ export function CoverLayout({ content }: { content: CardContent }) {
         <CardText variant="overline" color="heroAccent" sizePx={30} isCentered>
           {t('portfolio.studio.coverOverline')}
         </CardText>
-        {caption !== '' && (
-          <CardText variant="title" color="onHero" sizePx={76} numberOfLines={2} isCentered>
-            {caption}
+        {headline !== '' && (
+          <CardText variant="title" color="onHero" sizePx={76} numberOfLines={3} isCentered>
+            {headline}
           </CardText>
         )}
       </View>

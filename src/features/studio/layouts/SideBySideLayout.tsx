@@ -8,13 +8,13 @@ import { CardText } from '../CardText';
 import { getSafePadding } from './safeArea';
 
 export function SideBySideLayout({ content }: { content: CardContent }) {
-  const { format, beforeUri, afterUri, caption } = content;
+  const { format, beforeUri, afterUri, headline } = content;
   const styles = useStyles();
   return (
     <View style={[styles.card, getSafePadding(format)]}>
-      {format === 'story' && caption !== '' && (
-        <CardText variant="title" color="onHero" sizePx={84} numberOfLines={2}>
-          {caption}
+      {format === 'story' && headline !== '' && (
+        <CardText variant="title" color="onHero" sizePx={84} numberOfLines={3}>
+          {headline}
         </CardText>
       )}
       <View style={styles.photos}>
