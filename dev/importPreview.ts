@@ -2,9 +2,10 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { i18n } from '../src/core/i18n/i18n';
+import { openAccountSession } from '../src/core/session/AccountSession';
 import { DATE_ORDERS } from '../src/features/clientImport/values/parseBirthday';
 import { importClients, listClientsInOrder } from '../test/support/importClients';
-import { openOfflineSession } from '../test/support/testSession';
+import { createSessionDevice, createTestStylist } from '../test/support/testSession';
 import { exitWithError } from './exitWithError';
 
 const USAGE = `Usage: npm run import:preview -- FILE [--date-order ${DATE_ORDERS.join('|')}]`;
@@ -23,7 +24,15 @@ function parseArguments() {
   return { filePath: path.resolve(process.env.INIT_CWD ?? '', filePath), dateOrder };
 }
 
-/** Imports into an in-memory database. Clients go to stdout, and the report to stderr. */
+/** An in-memory account with sequential ids, so that one file always prints the same output. */
+function openPreviewSession() {
+  let idCount = 0;
+  const createUuid = () => `00000000-0000-4000-8000-${String(idCount++).padStart(12, '0')}`;
+  const device = createSessionDevice('http://127.0.0.1:0', { createUuid });
+  return openAccountSession(device, '', createTestStylist());
+}
+
+/** Clients go to stdout, and the report to stderr. */
 async function printPreview(): Promise<void> {
   const { filePath, dateOrder } = parseArguments();
   const file = {
@@ -31,7 +40,7 @@ async function printPreview(): Promise<void> {
     sizeBytes: (await stat(filePath)).size,
     readBytes: () => readFile(filePath),
   };
-  const session = await openOfflineSession();
+  const session = await openPreviewSession();
   const report = await importClients(session, file, {
     currentYear: new Date().getFullYear(),
     dateOrder,
@@ -47,15 +56,8 @@ async function printPreview(): Promise<void> {
     console.error(`Row ${rowNumber} skipped: ${i18n.t(`clientImport.skipReasons.${reason}`)}`);
   }
 
-  // Generated ids and timestamps would differ on every run, so a referrer is printed by name.
   const clients = await listClientsInOrder(session);
-  const namesById = new Map(clients.map(({ id, name }) => [id, name]));
-  const printedClients = clients.map(
-    ({ id, createdAt, updatedAt, referredByClientId, ...fields }) => ({
-      ...fields,
-      referredBy: namesById.get(referredByClientId ?? '') ?? null,
-    }),
-  );
+  const printedClients = clients.map(({ createdAt, updatedAt, ...fields }) => fields);
   console.log(JSON.stringify(printedClients, null, 2));
 }
 

@@ -1,5 +1,5 @@
 import type { EntityInput } from '@foilio/domain/entities/entities';
-import { forEachBatch, type ProgressListener } from '../../core/async/forEachBatch';
+import { forEachBatch, forEachItem, type ProgressListener } from '../../core/async/forEachBatch';
 import type { SqlExecutor } from '../../core/database/Database';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
 import { addToIndex, getNameKey, type ClientIdentity } from './clientIdentity';
@@ -43,16 +43,14 @@ export async function saveImport(
   const report = await excludeExistingClients(rows, existingClients);
 
   const idsByName = new Map<string, string[]>();
-  await forEachBatch(existingClients, clients => {
-    for (const { id, name } of clients) addToIndex(idsByName, [getNameKey(name)], id);
-  });
+  await forEachItem(existingClients, ({ id, name }) =>
+    addToIndex(idsByName, [getNameKey(name)], id),
+  );
   const newRows: (ClientRow & { id: string })[] = [];
-  await forEachBatch(report.clientRows, batch => {
-    for (const row of batch) {
-      const id = writer.createUuid();
-      newRows.push({ ...row, id });
-      addToIndex(idsByName, [getNameKey(row.client.name)], id);
-    }
+  await forEachItem(report.clientRows, row => {
+    const id = writer.createUuid();
+    newRows.push({ ...row, id });
+    addToIndex(idsByName, [getNameKey(row.client.name)], id);
   });
 
   await forEachBatch(

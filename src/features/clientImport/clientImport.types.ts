@@ -20,6 +20,8 @@ export const COLUMN_FIELDS = [
 
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
+export const NAME_FIELDS: ColumnField[] = ['fullName', 'firstName', 'lastName'];
+
 export interface SourceRow {
   /** 1-based, as a spreadsheet shows it. For a vCard file, the position of the card. */
   rowNumber: number;

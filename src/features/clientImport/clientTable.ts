@@ -1,11 +1,16 @@
-import type { ClientTable, ColumnField, SourceRow, TableColumn } from './clientImport.types';
+import {
+  NAME_FIELDS,
+  type ClientTable,
+  type ColumnField,
+  type SourceRow,
+  type TableColumn,
+} from './clientImport.types';
 import { guessFieldFromName, isPaymentColumn } from './columnNames';
 import { findHeaderRowIndex } from './findHeaderRow';
 import { cleanCell, hasText, isEmailLike, isPhoneLike } from './values/cellText';
 import { isDateText } from './values/parseBirthday';
 
 const SAMPLE_ROW_COUNT = 50;
-const NAME_FIELDS: ColumnField[] = ['fullName', 'firstName', 'lastName'];
 
 export function hasNameColumn({ columns }: ClientTable): boolean {
   return columns.some(column => NAME_FIELDS.includes(column.field));

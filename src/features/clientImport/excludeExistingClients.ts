@@ -1,4 +1,4 @@
-import { forEachBatch } from '../../core/async/forEachBatch';
+import { forEachItem } from '../../core/async/forEachBatch';
 import { hasAllergy } from '../clients/allergies';
 import {
   addToIndex,
@@ -34,15 +34,13 @@ export async function excludeExistingClients(
   existingClients: ClientIdentity[],
 ): Promise<ImportRows> {
   const existingByKey = new Map<string, ClientIdentity[]>();
-  await forEachBatch(existingClients, clients => {
-    for (const client of clients) {
-      addToIndex(existingByKey, [getNameKey(client.name), ...listContactKeys(client)], client);
-    }
+  await forEachItem(existingClients, client => {
+    addToIndex(existingByKey, [getNameKey(client.name), ...listContactKeys(client)], client);
   });
   const rowsByName = new Map<string, ClientRow[]>();
-  await forEachBatch(rows.clientRows, batch => {
-    for (const row of batch) addToIndex(rowsByName, [getNameKey(row.client.name)], row);
-  });
+  await forEachItem(rows.clientRows, row =>
+    addToIndex(rowsByName, [getNameKey(row.client.name)], row),
+  );
 
   function isExisting(client: ImportedClient): boolean {
     const contactKeys = listContactKeys(client);
@@ -57,11 +55,9 @@ export async function excludeExistingClients(
 
   const clientRows: ClientRow[] = [];
   const skippedRows = [...rows.skippedRows];
-  await forEachBatch(rows.clientRows, batch => {
-    for (const row of batch) {
-      if (isExisting(row.client)) skippedRows.push(createSkippedRow(row));
-      else clientRows.push(row);
-    }
+  await forEachItem(rows.clientRows, row => {
+    if (isExisting(row.client)) skippedRows.push(createSkippedRow(row));
+    else clientRows.push(row);
   });
   skippedRows.sort((left, right) => left.rowNumber - right.rowNumber);
   return { clientRows, skippedRows };

@@ -1,4 +1,4 @@
-import { forEachBatch } from '../../core/async/forEachBatch';
+import { forEachItem } from '../../core/async/forEachBatch';
 import type { ClientTable } from './clientImport.types';
 import { createBirthdayReader } from './rowValues';
 import { detectDateOrder, type DateOrder } from './values/parseBirthday';
@@ -16,13 +16,11 @@ export async function inferDateOrder(table: ClientTable): Promise<DateOrder | Am
   const readBirthday = createBirthdayReader(table);
   const provenOrders = new Set<DateOrder>();
   let ambiguousDate: AmbiguousDate | undefined;
-  await forEachBatch(table.rows, rows => {
-    for (const row of rows) {
-      const value = readBirthday(row);
-      const order = detectDateOrder(value);
-      if (order === 'ambiguous') ambiguousDate ??= { rowNumber: row.rowNumber, value };
-      else if (order) provenOrders.add(order);
-    }
+  await forEachItem(table.rows, row => {
+    const value = readBirthday(row);
+    const order = detectDateOrder(value);
+    if (order === 'ambiguous') ambiguousDate ??= { rowNumber: row.rowNumber, value };
+    else if (order) provenOrders.add(order);
   });
   const [provenOrder = 'monthFirst'] = provenOrders;
   return ambiguousDate && provenOrders.size !== 1 ? ambiguousDate : provenOrder;

@@ -38,8 +38,10 @@ async function parseTables(bytes: Uint8Array, fileName: string): Promise<ClientT
     return sheets.map(({ name, rows }) => createClientTable(rows, name));
   }
   const text = decodeText(bytes, fileName).replace(/\r\n?/g, '\n');
+  // UTF-16 without a byte order mark can be valid UTF-8, with a NUL beside each Latin letter.
+  if (text.slice(0, 2).includes('\0')) throw new ImportError('notUtf8');
   if (isVcardText(text)) return [createContactTable(await parseVcards(text))];
-  return [createClientTable(await parseCsv(text), '')];
+  return [createClientTable(await parseCsv(text.trimEnd()), '')];
 }
 
 function scoreTable(table: ClientTable): number {

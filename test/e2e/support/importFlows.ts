@@ -3,7 +3,7 @@ import type { Phone } from './Phone';
 
 export async function openImport(phone: Phone): Promise<void> {
   await phone.openTab('Clients');
-  await phone.tap('Import clients');
+  await phone.tap(/^Import (clients|from contacts or a file)$/);
 }
 
 /** Picks a file from `test/fixtures/import`, or a file with the given content. */

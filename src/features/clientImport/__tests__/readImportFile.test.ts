@@ -19,6 +19,7 @@ describe('CSV layouts', () => {
     ['tabs', 'Name\tPhone\tNotes\nMia Test\t3125550142\t6N, 20 vol'],
     ['carriage returns', 'Name,Phone,Notes\rMia Test,3125550142,"6N, 20 vol"\r\n'],
     ['a space after each comma', 'Name, Phone, Notes\nMia Test, 3125550142, "6N, 20 vol"'],
+    ['a space after the last quote', 'Name,Phone,Notes\nMia Test,3125550142,"6N, 20 vol" '],
     ['a sep= line', 'sep=;\nName;Phone;Notes\nMia Test;3125550142;6N, 20 vol'],
     ['a title', 'Clients, by name, 2027\n\nName;Phone;Notes\nMia Test;3125550142;6N, 20 vol'],
     ['blank rows', 'Name,Phone,Notes\n,,\n  \nMia Test,3125550142,"6N, 20 vol"\n\n'],
@@ -34,6 +35,15 @@ describe('CSV layouts', () => {
   test('keeps the first row of a file without a header whose notes resemble a column name', async () => {
     const { clients } = await importFile('Ann Lee,,latex allergy\nMia Test,3125550142,6N');
     expect(clients.map(client => client.name)).toEqual(['Ann Lee', 'Mia Test']);
+  });
+
+  test.each([
+    'Name\nMia',
+    'My list\nName\nMia',
+    'Clients\nName\nMia',
+    'Name,A,B\nMia,latex allergy,see notes',
+  ])('finds a header with one known column in %j', async content => {
+    expect((await importFile(content)).clients).toMatchObject([{ name: 'Mia' }]);
   });
 
   test('returns the cells that a CSV writer wrote', async () => {
@@ -127,6 +137,12 @@ describe('unreadable files', () => {
       'a Latin-1 vCard value',
       'BEGIN:VCARD\nFN;QUOTED-PRINTABLE:Zo=EB\nEND:VCARD',
       'a.vcf',
+      'notUtf8',
+    ],
+    [
+      'UTF-16 text without a byte order mark',
+      Buffer.from('Name\nДана', 'utf16le'),
+      'a.csv',
       'notUtf8',
     ],
     ['a photo', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), 'a.jpg', 'unsupportedFormat'],

@@ -1,3 +1,4 @@
+import { formatBirthday } from '@foilio/domain/formatBirthday';
 import { getDateParts } from '@foilio/domain/time/localDate';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../core/session/useNow';
@@ -7,7 +8,6 @@ import { MenuRow } from '../../../ui/components/MenuRow';
 import { Header } from '../../../ui/layout/Header';
 import { Screen } from '../../../ui/layout/Screen';
 import { DATE_ORDERS, parseBirthday, type DateOrder } from '../values/parseBirthday';
-import { formatBirthday } from './formatBirthday';
 
 interface DateOrderStepProps {
   dateText: string;

@@ -1,3 +1,4 @@
+import { formatBirthday } from '@foilio/domain/formatBirthday';
 import { formatPhone } from '@foilio/domain/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { createStyles } from '../../../ui/theme';
 import { heights, spacing } from '../../../ui/tokens';
 import { AllergyBadge } from '../../clients/AllergyBadge';
 import type { ClientRow, ClientTable, SkippedRow } from '../clientImport.types';
-import { formatBirthday } from './formatBirthday';
 
 interface RowLayoutProps {
   leading: ReactNode;
