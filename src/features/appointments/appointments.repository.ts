@@ -58,15 +58,15 @@ export async function listUpcomingOverlaps(
   database: SqlExecutor,
   now: Instant,
 ): Promise<OverlappingPair[]> {
-  // Without INDEXED BY, SQLite builds a temporary index on status from the whole table.
+  // CROSS JOIN and INDEXED BY fix the query plan. Without them SQLite scans the whole table.
   const candidates = await listRecords(
     database,
     'appointment',
     `WHERE id IN (
       SELECT pair.value FROM appointment earlier
-      JOIN appointment later INDEXED BY appointmentByStart ON later.start >= earlier.start
+      CROSS JOIN appointment later INDEXED BY appointmentByStart ON later.start >= earlier.start
         AND later.start < ${getEndSql('earlier')} AND later.id <> earlier.id
-      JOIN json_each(json_array(earlier.id, later.id)) pair
+      CROSS JOIN json_each(json_array(earlier.id, later.id)) pair
       WHERE earlier.start > ? AND earlier.start < ?
         AND earlier.status = 'booked' AND later.status = 'booked'
     ) ORDER BY start, id`,
