@@ -1,9 +1,17 @@
-import type { EntityName } from '@foilio/domain/entities/entities';
+import type { EntityFields, EntityName } from '@foilio/domain/entities/entities';
 import { getRecordKey, type RecordReference } from '@foilio/domain/sync/protocol';
 import type { SqlExecutor } from '../database/Database';
 import { findDerivedRecord } from '../database/findDerivedRecord';
 import { findRecord } from '../database/readRecords';
-import { deleteRecordOps, enqueueOps, RECORD_DELETED_CODE, type QueuedOp } from './opQueue';
+import {
+  deleteRecordOps,
+  enqueueOps,
+  RECORD_DELETED_CODE,
+  selectOps,
+  type QueuedOp,
+} from './opQueue';
+
+const COPIES = `syncOp WHERE errorCode = '${RECORD_DELETED_CODE}'`;
 
 /** A device cannot create these as new records, so it keeps no copy of them. */
 const UNRESTORABLE_ENTITIES: EntityName[] = ['bookingRequest', 'supplyAdjustment'];
@@ -60,4 +68,34 @@ export async function keepOverriddenCopies(
     const pairedRecord = await findPairedRecord(transaction, op, deletedKeys);
     if (pairedRecord) await keepCopy(transaction, pairedRecord, op);
   }
+}
+
+export async function findCopy<Name extends EntityName>(
+  database: SqlExecutor,
+  entity: Name,
+  id: string,
+): Promise<EntityFields<Name> | null> {
+  const [op] = await selectOps(database, `${COPIES} AND entity = ? AND entityId = ?`, [entity, id]);
+  return op ? (op.payload as EntityFields<Name>) : null;
+}
+
+export async function findPaymentCopy(
+  database: SqlExecutor,
+  visitId: string,
+): Promise<{ id: string; fields: EntityFields<'payment'> } | null> {
+  const source = `${COPIES} AND entity = 'payment' AND payload ->> 'visitId' = ?`;
+  const [op] = await selectOps(database, source, [visitId]);
+  return op ? { id: op.entityId, fields: op.payload as EntityFields<'payment'> } : null;
+}
+
+/** Makes every copy that refers to `previousId` refer to `nextId`. */
+export async function replaceIdInCopies(
+  transaction: SqlExecutor,
+  previousId: string,
+  nextId: string,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE syncOp SET payload = replace(payload, ?, ?) WHERE errorCode = ?',
+    [previousId, nextId, RECORD_DELETED_CODE],
+  );
 }
