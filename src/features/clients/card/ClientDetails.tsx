@@ -1,5 +1,5 @@
+import { formatBirthday } from '@foilio/domain/formatBirthday';
 import { formatPhone } from '@foilio/domain/phone';
-import { createLocalDate, formatLocalDate } from '@foilio/domain/time/localDate';
 import { useTranslation } from 'react-i18next';
 import { useStylist } from '../../../core/session/useStylist';
 import { Card } from '../../../ui/components/Card';
@@ -10,8 +10,6 @@ import { Section } from '../../../ui/components/Section';
 import type { ClientCard } from '../clientCard.repository';
 import { SectionPlaceholder } from '../SectionPlaceholder';
 import { useContactClient } from './useContactClient';
-
-const LEAP_YEAR = 2000;
 
 interface Detail {
   icon: IconName;
@@ -31,7 +29,7 @@ export function ClientDetails({ card, onEdit, onPressClient }: ClientDetailsProp
   const { country } = useStylist();
   const { startCall, sendEmail } = useContactClient();
   const { referrer } = card;
-  const { phone, email, birthDay, birthMonth, birthYear } = card.client;
+  const { phone, email, birthDay } = card.client;
 
   const details: Detail[] = [];
   if (phone) {
@@ -50,12 +48,11 @@ export function ClientDetails({ card, onEdit, onPressClient }: ClientDetailsProp
       onPress: () => sendEmail(email),
     });
   }
-  if (birthMonth && birthDay) {
-    const birthDate = createLocalDate(birthYear ?? LEAP_YEAR, birthMonth, birthDay);
+  if (birthDay !== null) {
     details.push({
       icon: 'cake-variant-outline',
       label: t('clients.form.birthday'),
-      value: formatLocalDate(birthDate, birthYear ? 'MMMM D, YYYY' : 'MMMM D'),
+      value: formatBirthday(card.client),
     });
   }
   if (referrer) {
