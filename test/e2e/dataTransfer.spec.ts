@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { openSettings } from './support/accountFlows';
+import { backgroundApp, openSettings } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
 import { openImport, pickImportFile } from './support/importFlows';
 import { createAccount, listServerRecords, pushRecord } from './support/serverApi';
@@ -66,4 +66,20 @@ test('shares an export while offline', async ({ phone }) => {
   await phone.tap('Export everything');
   const { content } = await phone.readSharedFile();
   expect(strFromU8(unzipSync(content)['csv/clients.csv'])).toContain('Mia Test');
+});
+
+test('does not open the share sheet when the app left the foreground during the export', async ({
+  phone,
+}) => {
+  await phone.launch(await createAccount({ plan: 'pro', hasSalonData: true }));
+  await openSettings(phone);
+  await phone.tap(/^Export your data/);
+  await phone.page.route('**/media/**', async route => {
+    await backgroundApp(phone, 0);
+    await route.continue();
+  });
+  await phone.tap('Export everything');
+  await expect(phone.getText('Your export is ready')).toBeVisible({ timeout: 60_000 });
+  await expect(phone.getText('a connection')).toBeHidden();
+  expect((await phone.getOutput()).sharedFiles).toEqual([]);
 });

@@ -9,6 +9,7 @@ export function useDataExport() {
   const device = useDevice();
   const session = useSession();
   const abortController = useRef<AbortController | null>(null);
+  const hasLeftForeground = useRef(false);
   const [progress, setProgress] = useState(0);
 
   /** Resolves to null when the stylist cancels. */
@@ -25,15 +26,24 @@ export function useDataExport() {
   const sharing = useMutation({ mutationFn: (file: SharedFile) => device.sharing.shareFile(file) });
 
   useEffect(() => () => abortController.current?.abort(), []);
+  useEffect(
+    () =>
+      device.appLifecycle.subscribe(status => {
+        if (status !== 'active') hasLeftForeground.current = true;
+      }),
+    [device],
+  );
 
   function startExport(): void {
     abortController.current = new AbortController();
+    hasLeftForeground.current = false;
     setProgress(0);
     exporting.mutate(abortController.current.signal, {
       onSuccess(result) {
         // The share sheet would cover the notice that photos are missing.
         const isComplete = result && !Object.values(result.missingPhotoCounts).some(Boolean);
-        if (isComplete) sharing.mutate(result.file);
+        // After an absence the app can be locked, and the share sheet would open above the lock.
+        if (isComplete && !hasLeftForeground.current) sharing.mutate(result.file);
       },
     });
   }

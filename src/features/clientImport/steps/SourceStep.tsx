@@ -46,11 +46,13 @@ export function SourceStep({
           message={t('clientImport.source.deniedMessage')}
         />
       )}
-      <HeroCard
-        icon="account-multiple-plus-outline"
-        title={t('clientImport.source.heading')}
-        message={t('clientImport.source.message')}
-      />
+      {!error && !isContactsAccessDenied && (
+        <HeroCard
+          icon="account-multiple-plus-outline"
+          title={t('clientImport.source.heading')}
+          message={t('clientImport.source.message')}
+        />
+      )}
       <Card variant="list">
         <MenuRow
           icon="contacts-outline"
