@@ -84,7 +84,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createStyles(colors => ({
   bar: {
     flexDirection: 'row',
-    marginHorizontal: -1,
     paddingTop: 4,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -17,5 +17,6 @@ export default defineConfig<ScreenshotOptions>(baseConfig, {
       name: 'tablet',
       use: { themeId: SIGNATURE_THEME_ID, viewport: { width: 1024, height: 1366 } },
     },
+    { name: 'large-text', use: { themeId: SIGNATURE_THEME_ID, textScale: 2 } },
   ],
 });

@@ -53,5 +53,5 @@ export function BirthdayReminderRow() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
-  cell: { width: '33.33%', paddingHorizontal: 3 },
+  cell: { minWidth: '33.33%', flexGrow: 1, paddingHorizontal: 3 },
 });

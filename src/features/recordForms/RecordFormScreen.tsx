@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
 import { Button } from '../../ui/components/Button';
-import { IconButton } from '../../ui/components/IconButton';
+import { DeleteButton } from '../../ui/components/DeleteButton';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
-import { askConfirmation } from '../../ui/overlays/confirmation';
 
 interface RecordDeletion {
   label: string;
@@ -26,21 +24,16 @@ interface RecordFormScreenProps {
   children: ReactNode;
 }
 
-function DeleteButton({ deletion }: { deletion: RecordDeletion }) {
-  const { t } = useTranslation();
+function RecordDeleteButton({ deletion }: { deletion: RecordDeletion }) {
   const { mutate } = useWriteMutation(deletion.write);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: deletion.confirmationTitle,
-      message: deletion.confirmationMessage,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) mutate(undefined, { onSuccess: () => deletion.onDeleted() });
-  }
-
-  return <IconButton icon="trash-can-outline" label={deletion.label} onPress={confirmDeletion} />;
+  return (
+    <DeleteButton
+      label={deletion.label}
+      title={deletion.confirmationTitle}
+      message={deletion.confirmationMessage}
+      onConfirm={() => mutate(undefined, { onSuccess: () => deletion.onDeleted() })}
+    />
+  );
 }
 
 /** A form with a pinned save button, and a confirmed delete in its header. */
@@ -52,7 +45,7 @@ export function RecordFormScreen({
   deletion,
   children,
 }: RecordFormScreenProps) {
-  const deleteButton = deletion && <DeleteButton deletion={deletion} />;
+  const deleteButton = deletion && <RecordDeleteButton deletion={deletion} />;
   return (
     <Screen
       header={<Header title={title} backIcon="close" action={deleteButton} />}

@@ -52,7 +52,7 @@ export function ThemeSwatch({
           </View>
         </View>
       </View>
-      <Text variant="badge" isCentered>
+      <Text variant="badge" isCentered maxFontSizeMultiplier={1.1}>
         {name}
       </Text>
     </Touchable>

@@ -12,7 +12,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useZodForm } from '../../core/forms/useZodForm';
-import { useBaselineRecord } from '../../core/query/useBaselineRecord';
+import { useBaseline } from '../../core/forms/useBaseline';
+import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { useToday } from '../../core/session/useNow';
 import { useStylist } from '../../core/session/useStylist';
@@ -99,7 +100,7 @@ function TimeOffForm({ baseline, date }: { baseline: TimeOff | null; date: Local
 export function TimeOffEditScreen({ route }: ScreenProps<'TimeOffEdit'>) {
   const { timeOffId, date } = route.params ?? {};
   const today = useToday();
-  const baseline = useBaselineRecord('timeOff', timeOffId);
+  const baseline = useBaseline(useRecord('timeOff', timeOffId));
   if (timeOffId && !baseline) return <RecordFallbackScreen isLoading={baseline === undefined} />;
   return <TimeOffForm baseline={baseline ?? null} date={date ?? today} />;
 }

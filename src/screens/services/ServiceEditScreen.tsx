@@ -4,7 +4,8 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../core/device/DeviceServices';
 import { useZodForm } from '../../core/forms/useZodForm';
-import { useBaselineRecord } from '../../core/query/useBaselineRecord';
+import { useBaseline } from '../../core/forms/useBaseline';
+import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { AmountField } from '../../features/money/AmountField';
 import {
@@ -136,7 +137,7 @@ function ServiceForm({ baseline }: { baseline: Service | null }) {
 
 export function ServiceEditScreen({ route }: ScreenProps<'ServiceEdit'>) {
   const serviceId = route.params?.serviceId;
-  const baseline = useBaselineRecord('service', serviceId);
+  const baseline = useBaseline(useRecord('service', serviceId));
   if (serviceId && !baseline) return <RecordFallbackScreen isLoading={baseline === undefined} />;
   return <ServiceForm baseline={baseline ?? null} />;
 }

@@ -2,6 +2,12 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useColor, type ColorName } from '../theme';
 import { typography } from '../tokens';
 
+/** Titles are already large, and would break inside words at twice their size. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.4,
+  title: 1.6,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -20,7 +26,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...props}
       style={[
         typography[variant],
