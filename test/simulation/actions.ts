@@ -45,7 +45,7 @@ const PORTFOLIO_ACTIONS = {
     }),
   ),
   uploadPhoto: createRecordAction('post', ({ session }, { id, afterPhotoId }) => {
-    const files = { createUploadBody: async () => ({}) };
+    const files = { createUploadBody: async () => ({ photoId: afterPhotoId }) };
     return uploadPhoto(session, { files }, { target: 'after', postId: id, photoId: afterPhotoId });
   }),
   deletePost: createDeleteAction('post'),

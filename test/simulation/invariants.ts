@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { ENTITY_NAMES } from '@foilio/domain/entities/entities';
 import type { SyncOp, SyncRecord } from '@foilio/domain/sync/protocol';
-import { listRecords } from '../../src/core/database/readRecords';
+import { findRecord, listRecords } from '../../src/core/database/readRecords';
 import type { AccountSession } from '../../src/core/session/AccountSession';
-import { RECORD_DELETED_CODE } from '../../src/core/sync/opQueue';
+import { RECORD_DELETED_CODE, selectOps } from '../../src/core/sync/opQueue';
 import { readProfitReport } from '../../src/features/money/profit.repository';
 import { listSupplies } from '../../src/features/supplies/supplies.repository';
 import { TIME_ZONE, type AllergyEdit } from './ActionContext';
@@ -83,6 +83,19 @@ async function assertTotalsMatch({ database }: AccountSession, expectedRecords: 
   assertEqual('Revenue', revenueCents, predictRevenueCents(expectedRecords));
   for (const { id, quantity } of await listSupplies(database)) {
     assertEqual('Stock', quantity, predictStock(expectedRecords, id));
+  }
+}
+
+/** A pull must not hide an edit that is still queued. Allergies merge, so they can differ. */
+export async function assertQueuedEditsVisible({ database }: AccountSession): Promise<void> {
+  const ops = await selectOps(database, 'syncOp WHERE errorCode IS NULL');
+  const lastOps = new Map(ops.map(op => [op.entityId, op]));
+  for (const { op, entity, entityId, payload } of lastOps.values()) {
+    const record = await findRecord(database, entity, entityId);
+    assertEqual(`Queued ${op} of ${entity} is visible`, record ? 'upsert' : 'delete', op);
+    for (const field of Object.keys(payload).filter(name => !/allergy|uploaded/i.test(name))) {
+      assertEqual(`Queued ${entity}.${field} is visible`, record[field], payload[field]);
+    }
   }
 }
 

@@ -29,12 +29,16 @@ function mergeFields(entity: string, writes: SyncOp[]): Record<string, unknown> 
       removedAllergyTags = [],
       allergyNotes,
       replacedAllergyNotes,
+      uploadedPhotos,
       ...plainFields
     } = payload;
     Object.assign(fields, plainFields);
     for (const tag of [...allergyTags, ...addedAllergyTags]) tags.add(tag);
     for (const tag of removedAllergyTags) tags.delete(tag);
   }
+  const uploads = writes.flatMap(({ payload }) => payload.uploadedPhotos ?? []);
+  const upload = uploads.find(({ photoId }) => photoId === fields.afterPhotoId);
+  if (upload) fields.afterUrl ??= upload.url;
   return entity === 'client' ? { ...fields, allergyTags: [...tags].sort() } : fields;
 }
 

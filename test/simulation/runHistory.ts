@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { getMediaPath } from '@foilio/domain/mediaUrl';
 import { hashSecret } from '../../server/src/auth/hashSecret';
 import { createSession } from '../../server/src/auth/sessions';
 import { runAccountTransaction } from '../../server/src/sync/accountTransaction';
@@ -11,7 +10,7 @@ import type { AllergyEdit } from './ActionContext';
 import { ACTIONS, SETUP_ACTION_NAMES, type ActionName } from './actions';
 import type { DeviceStorage } from './deviceStorage';
 import type { History, Step } from './history';
-import { assertInvariants } from './invariants';
+import { assertInvariants, assertQueuedEditsVisible } from './invariants';
 import { CrashError, openSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
 import { createSimulatedNetwork } from './simulatedNetwork';
 import { captureWrites, toInitialWrite } from './writeLog';
@@ -49,9 +48,7 @@ export async function runHistory(
   const account = await server.createAccount();
   const { stylist, email } = account;
   const createUuid = createUuidGenerator();
-  const network = createSimulatedNetwork(server, () =>
-    getMediaPath({ stylistId: stylist.id, mediaId: createUuid() }),
-  );
+  const network = createSimulatedNetwork(server, stylist.id);
   const bookingRequest = await createBookingRequest(server, account, createUuid());
   const writes = [
     toInitialWrite('stylist', stylist),
@@ -93,10 +90,14 @@ export async function runHistory(
         device.state.crashCountdown = event.crashCountdown;
         return runAction(device, event.action);
       case 'sync': {
-        const { fault, concurrentAction, crashCountdown } = event;
+        const { fault, faultyRequestIndex, concurrentAction, crashCountdown } = event;
         device.state.crashCountdown = crashCountdown;
         const runConcurrently = async () => concurrentAction && runAction(device, concurrentAction);
-        network.planNextRequest({ fault, runConcurrently });
+        network.planRequests(
+          faultyRequestIndex === 0
+            ? [{ fault, runConcurrently }]
+            : [{ runConcurrently }, { fault }],
+        );
         return synchronize(device);
       }
       case 'restart':
@@ -123,11 +124,12 @@ export async function runHistory(
       else if (!isNetworkFault) throw error;
     }
     device.state.crashCountdown = null;
-    network.planNextRequest(null);
+    network.planRequests([]);
+    if (event.type === 'sync') await assertQueuedEditsVisible(device.getSession());
   }
 
   const devices: SimulatedDevice[] = [];
-  for (const [index, storage] of storages.entries()) {
+  for (const storage of storages) {
     storage.clear();
     devices.push(
       await openSimulatedDevice({
@@ -136,13 +138,14 @@ export async function runHistory(
         createUuid,
         token: await createToken(),
         serverClock: server.clock,
-        clockErrorMs: history.clockErrorsMs[index],
         adapter: network.adapter,
       }),
     );
   }
   for (const name of SETUP_ACTION_NAMES) await runAction(devices[0], { name, choice: 4 });
   for (const device of devices) await synchronize(device);
+  // A sync measures the clock's error, so it has an effect only when it arises afterwards.
+  devices.forEach((device, index) => (device.state.clockErrorMs = history.clockErrorsMs[index]));
 
   for (const step of history.steps) await runStep(step);
 

@@ -14,7 +14,6 @@ interface SimulatedDeviceOptions {
   stylist: Stylist;
   token: string;
   serverClock: Clock;
-  clockErrorMs: number;
   createUuid(): string;
   adapter: AxiosAdapter;
 }
@@ -26,7 +25,7 @@ export async function openSimulatedDevice(options: SimulatedDeviceOptions) {
   const { storage, stylist, serverClock, createUuid, adapter } = options;
   const state = {
     token: options.token,
-    clockErrorMs: options.clockErrorMs,
+    clockErrorMs: 0,
     /** When it reaches 0, every statement fails until the next restart, ROLLBACK included. */
     crashCountdown: null as number | null,
     form: { client: null },

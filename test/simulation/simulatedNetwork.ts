@@ -1,17 +1,18 @@
+import { getMediaPath } from '@foilio/domain/mediaUrl';
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import type { TestServer } from '../support/testServer';
 import type { NetworkFault } from './history';
 
 interface RequestPlan {
-  fault: NetworkFault | null;
+  fault?: NetworkFault | null;
   /** Runs after the server has handled the request, and before the device gets the response. */
   runConcurrently?: () => Promise<void>;
 }
 
 /** Carries requests to the server's routes without a socket, and injects faults. */
-export function createSimulatedNetwork(server: TestServer, createMediaUrl: () => string) {
+export function createSimulatedNetwork(server: TestServer, stylistId: string) {
   const delayedRequests: InternalAxiosRequestConfig[] = [];
-  let nextPlan: RequestPlan | null = null;
+  let plans: RequestPlan[] = [];
 
   function deliverRequest({ url, headers, data }: InternalAxiosRequestConfig) {
     return server.app.inject({ method: 'POST', url, headers: headers.toJSON(), body: data });
@@ -20,10 +21,12 @@ export function createSimulatedNetwork(server: TestServer, createMediaUrl: () =>
   const adapter: AxiosAdapter = async config => {
     const response = { config, headers: {}, status: 200, statusText: '' };
     // Encoding a photo takes longer than a history. The crash tests upload real photos.
-    if (config.url === '/media') return { ...response, data: { url: createMediaUrl() } };
+    if (config.url === '/media') {
+      const mediaId = JSON.parse(config.data).photoId;
+      return { ...response, data: { url: getMediaPath({ stylistId, mediaId }) } };
+    }
 
-    const { fault, runConcurrently } = nextPlan ?? {};
-    nextPlan = null;
+    const { fault, runConcurrently } = plans.shift() ?? {};
     if (fault === 'delayedRequest') delayedRequests.push(config);
     if (fault === 'delayedRequest' || fault === 'lostRequest') throw new AxiosError(fault);
     if (fault === 'duplicate') await deliverRequest(config);
@@ -37,8 +40,8 @@ export function createSimulatedNetwork(server: TestServer, createMediaUrl: () =>
 
   return {
     adapter,
-    planNextRequest(plan: RequestPlan | null) {
-      nextPlan = plan;
+    planRequests(nextPlans: RequestPlan[]) {
+      plans = nextPlans;
     },
     /** The sender has stopped waiting, so the responses are dropped. Newest first. */
     async deliverDelayedRequests() {

@@ -1,5 +1,6 @@
 import type { EntityFields, EntityName, Payload } from '../entities/entities';
 import { applyTagChanges, mergeAllergyNotes, type AllergyChange } from './allergyChanges';
+import { describePhotoUploads, selectUploadedUrls } from './photoUploads';
 
 const TIMING_FIELDS = ['durationMin', 'processingOffsetMin', 'processingDurationMin'] as const;
 
@@ -45,7 +46,8 @@ export function createUpdatePayload(
   for (const group of groups.filter(fields => fields.some(field => field in payload))) {
     for (const field of group) payload[field] = edited[field];
   }
-  return entity === 'client' ? describeAllergyChanges(baseline, payload) : payload;
+  if (entity === 'client') return describeAllergyChanges(baseline, payload);
+  return entity === 'post' ? describePhotoUploads(baseline, payload) : payload;
 }
 
 function describeAllergyChanges(baseline: AllergyChange, changedFields: AllergyChange): Payload {
@@ -59,10 +61,7 @@ function describeAllergyChanges(baseline: AllergyChange, changedFields: AllergyC
   return payload;
 }
 
-/** Applies an op's payload to a record's fields, without regard to timestamps. */
-export function applyOpPayload(entity: EntityName, fields: Payload, payload: Payload): Payload {
-  if (entity !== 'client') return { ...fields, ...payload };
-
+function applyClientPayload(fields: Payload, payload: Payload): Payload {
   const current: AllergyChange = fields;
   const change: AllergyChange = payload;
   const {
@@ -87,6 +86,18 @@ export function applyOpPayload(entity: EntityName, fields: Payload, payload: Pay
         ? currentNotes
         : mergeAllergyNotes(currentNotes, replacedAllergyNotes, allergyNotes),
   };
+}
+
+function applyPostPayload(fields: Payload, payload: Payload): Payload {
+  const { uploadedPhotos, ...plainFields } = payload;
+  const post = { ...fields, ...plainFields };
+  return { ...post, ...selectUploadedUrls(post, payload) };
+}
+
+/** Applies an op's payload to a record's fields, without regard to timestamps. */
+export function applyOpPayload(entity: EntityName, fields: Payload, payload: Payload): Payload {
+  if (entity === 'client') return applyClientPayload(fields, payload);
+  return entity === 'post' ? applyPostPayload(fields, payload) : { ...fields, ...payload };
 }
 
 /** Returns `payload` with the values that `record` has now, after later edits. */

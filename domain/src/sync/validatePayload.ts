@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { findCrossFieldViolation } from '../entities/crossFieldRules';
 import { ENTITY_SCHEMAS, type EntityName, type Payload } from '../entities/entities';
 import { allergyChangeSchema } from './allergyChanges';
+import { photoUploadChangeSchema } from './photoUploads';
 
 /** The message names the field and the violated rule, and never contains the field's value. */
 export class InvalidPayloadError extends Error {
@@ -20,6 +21,7 @@ function parseOrThrow<Output>(schema: z.ZodType<Output>, value: unknown, locatio
 function findFieldSchema(entity: EntityName, field: string): z.ZodType | undefined {
   const shapes: Record<string, z.ZodType>[] = [ENTITY_SCHEMAS[entity].shape];
   if (entity === 'client') shapes.push(allergyChangeSchema.shape);
+  if (entity === 'post') shapes.push(photoUploadChangeSchema.shape);
   return shapes.find(shape => Object.hasOwn(shape, field))?.[field];
 }
 

@@ -1,6 +1,7 @@
 import type { Payload } from '@foilio/domain/entities/entities';
 import type { AllergyChange } from '@foilio/domain/sync/allergyChanges';
 import { applyOpPayload } from '@foilio/domain/sync/opPayload';
+import { selectUploadedUrls, type PhotoUploadChange } from '@foilio/domain/sync/photoUploads';
 import type { SyncOp } from '@foilio/domain/sync/protocol';
 import {
   assertCrossFieldRules,
@@ -59,13 +60,14 @@ function createRecord(op: SyncOp): StoredRecord {
 
 function updateRecord(record: StoredRecord, op: SyncOp): MergeResult {
   const timestamp = getOpTimestamp(op);
-  const change: AllergyChange = parseUpdatePayload(op.entity, op.payload);
+  const change: AllergyChange & PhotoUploadChange = parseUpdatePayload(op.entity, op.payload);
   const {
     allergyTags = [],
     addedAllergyTags = [],
     removedAllergyTags = [],
     allergyNotes,
     replacedAllergyNotes = '',
+    uploadedPhotos,
     ...plainFields
   } = change;
 
@@ -96,9 +98,13 @@ function updateRecord(record: StoredRecord, op: SyncOp): MergeResult {
       Object.assign(wonPayload, { allergyNotes, replacedAllergyNotes });
     }
   }
-  if (Object.keys(wonTimestamps).length === 0) return { record, hasLostField };
+  // An upload claims no timestamp, so a replacement of its photo wins whenever it was made.
+  const uploadedUrls = selectUploadedUrls({ ...record.payload, ...wonPayload }, change);
+  const uploadedUrlCount = Object.keys(uploadedUrls).length;
+  if (uploadedPhotos && uploadedUrlCount < uploadedPhotos.length) hasLostField = true;
+  if (Object.keys(wonTimestamps).length + uploadedUrlCount === 0) return { record, hasLostField };
 
-  const payload = applyOpPayload(op.entity, record.payload, wonPayload);
+  const payload = applyOpPayload(op.entity, record.payload, { ...wonPayload, ...uploadedUrls });
   assertCrossFieldRules(op.entity, op.entityId, payload);
   const fieldTimestamps = { ...record.fieldTimestamps, ...wonTimestamps };
   const updatedAt = op.createdAt > record.updatedAt ? op.createdAt : record.updatedAt;

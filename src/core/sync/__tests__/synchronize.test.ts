@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { getMediaPath } from '@foilio/domain/mediaUrl';
 import { DAY_MS, MINUTE_MS } from '@foilio/domain/time/durations';
 import { REJECTED_TEXT } from '../../../../test/support/rejectedText';
 import { TEST_NOW } from '../../../../test/support/testClock';
@@ -80,6 +82,37 @@ describe('a push of new records', () => {
     await synchronizeInOrder(deviceB, deviceA);
     expect(await deviceA.list('client')).toHaveLength(3);
   });
+});
+
+describe('an upload', () => {
+  const [photoId, otherPhotoId] = [randomUUID(), randomUUID()];
+  const url = getMediaPath({ stylistId: randomUUID(), mediaId: randomUUID() });
+  let postId;
+
+  beforeEach(async () => {
+    postId = (await deviceA.create('post', { afterPhotoId: photoId, isPublic: true })).id;
+    await synchronizeInOrder(deviceA, deviceB);
+    deviceA.clock.advance(MINUTE_MS);
+    await deviceA.update('post', postId, { afterUrl: url });
+  });
+
+  it('gives other devices the URL', async () => {
+    await synchronizeInOrder(deviceA, deviceB);
+    expect((await deviceB.find('post', postId)).afterUrl).toBe(url);
+  });
+
+  it.each(['before', 'after'])(
+    'loses to an earlier replacement that arrives %s it',
+    async order => {
+      await deviceB.update('post', postId, { afterPhotoId: otherPhotoId });
+      if (order === 'after') await deviceA.synchronize();
+      await synchronizeInOrder(deviceB, deviceA);
+      expect(await deviceA.find('post', postId)).toMatchObject({
+        afterPhotoId: otherPhotoId,
+        afterUrl: null,
+      });
+    },
+  );
 });
 
 describe('large queues', () => {
