@@ -86,11 +86,18 @@ interface ClientPickerSheetProps extends ClientSearchProps {
   title: string;
   isVisible: boolean;
   onClose: () => void;
+  onClosed?: () => void;
 }
 
-export function ClientPickerSheet({ title, isVisible, onClose, ...props }: ClientPickerSheetProps) {
+export function ClientPickerSheet({
+  title,
+  isVisible,
+  onClose,
+  onClosed,
+  ...props
+}: ClientPickerSheetProps) {
   return (
-    <Sheet title={title} isVisible={isVisible} isFullHeight onClose={onClose}>
+    <Sheet title={title} isVisible={isVisible} isFullHeight onClose={onClose} onClosed={onClosed}>
       <ClientSearch {...props} />
     </Sheet>
   );

@@ -1,6 +1,5 @@
 import type { EntityFields, EntityName, Payload } from '@foilio/domain/entities/entities';
 import type { RecordReference } from '@foilio/domain/sync/protocol';
-import type { Instant } from '@foilio/domain/time/instant';
 import type { SqlExecutor } from '../../core/database/Database';
 import { findRecord } from '../../core/database/readRecords';
 import type { Page } from '../../core/query/usePagedQuery';
@@ -24,7 +23,6 @@ export type EntityWithFields = {
 export type FailedChange = EntityWithFields & {
   id: string;
   kind: FailureKind;
-  changedAt: Instant;
   /** The client whom the record refers to, if the device has them or their copy. */
   clientName: string | null;
 };
@@ -49,7 +47,7 @@ async function findFailedChange(
   if (lastOp.errorCode === RECORD_DELETED_CODE) kind = 'overridden';
   const fields: Payload = (await findRecord(database, entity, id)) ?? lastOp.payload;
   const clientName = await findClientName(database, fields);
-  return { entity, id, fields, kind, changedAt: lastOp.createdAt, clientName } as FailedChange;
+  return { entity, id, fields, kind, clientName } as FailedChange;
 }
 
 /** Clients come first, because the copies of their other records follow them when restored. */

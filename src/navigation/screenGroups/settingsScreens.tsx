@@ -1,6 +1,7 @@
 import { BusinessProfileScreen } from '../../screens/settings/BusinessProfileScreen';
 import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { SyncStatusScreen } from '../../screens/settings/SyncStatusScreen';
 import { ThemeScreen } from '../../screens/settings/ThemeScreen';
 import { UpsellScreen } from '../../screens/settings/UpsellScreen';
 import { FORM_OPTIONS, RootStack } from '../RootStack';
@@ -14,6 +15,7 @@ export const settingsScreens = (
       options={FORM_OPTIONS}
     />
     <RootStack.Screen name="Theme" getComponent={() => ThemeScreen} />
+    <RootStack.Screen name="SyncStatus" getComponent={() => SyncStatusScreen} />
     <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
     <RootStack.Screen name="Upsell" getComponent={() => UpsellScreen} options={FORM_OPTIONS} />
   </>

@@ -4,6 +4,7 @@ import { useStylist } from '../../core/session/useStylist';
 import { BusinessLogo } from '../../features/logo/BusinessLogo';
 import { useIsPro } from '../../features/plan/useIsPro';
 import { useLowStockCount } from '../../features/supplies/useLowStockCount';
+import { FailedChangesBanner } from '../../features/sync/FailedChangesBanner';
 import type { TabScreenProps } from '../../navigation/routes/root.routes';
 import { Badge } from '../../ui/components/Badge';
 import { Card } from '../../ui/components/Card';
@@ -53,6 +54,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.more')} />}>
+      <FailedChangesBanner />
       <Card variant="hero" onPress={() => navigation.navigate('BusinessProfile')}>
         <Row gap="md">
           <BusinessLogo size={56} />

@@ -6,6 +6,7 @@ import { LegalLinks } from '../../features/plan/LegalLinks';
 import { useIsPro } from '../../features/plan/useIsPro';
 import { useProUntilText } from '../../features/plan/useProUntilText';
 import { BirthdayReminderRow } from '../../features/profile/BirthdayReminderRow';
+import { SyncStatusRow } from '../../features/sync/SyncStatusRow';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Card } from '../../ui/components/Card';
 import { MenuRow } from '../../ui/components/MenuRow';
@@ -75,6 +76,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <LockSwitchRow />
       </SettingsGroup>
       <SettingsGroup title={t('account.settings.sections.data')}>
+        <SyncStatusRow />
         <MenuRow
           icon="tray-arrow-up"
           title={t('account.settings.export')}

@@ -1,1 +1,95 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  lastSynced: 'Last synced',
+  never: 'Not yet',
+  todayAt: 'Today, {{time}}',
+  dateAt: '{{date}}, {{time}}',
+  waiting: 'Waiting to send',
+  noChanges: 'Nothing',
+  changeCount_one: '{{count}} change',
+  changeCount_other: '{{count}} changes',
+  failedCount_one: '{{count}} change needs a look',
+  failedCount_other: '{{count}} changes need a look',
+  states: {
+    synced: {
+      title: 'Everything is synced',
+      message: 'Your book is backed up and ready on your other devices.',
+    },
+    syncing: { title: 'Syncing…', message: 'You can keep working.' },
+    offline: {
+      title: 'You’re offline',
+      message: 'Everything is saved on this phone, and syncs when you’re back online.',
+    },
+    failed: {
+      title: 'Can’t reach Foilio',
+      message: 'Everything is saved on this phone. Foilio keeps trying.',
+    },
+    diskFull: {
+      title: 'Your phone is out of storage',
+      message: 'Free up some space so that Foilio can sync.',
+    },
+    needsReview: {
+      title: 'Almost everything is synced',
+      message: 'What’s listed below is only on this phone until you decide.',
+    },
+  },
+  guide: {
+    title: 'Good to know',
+    offline: {
+      title: 'No signal needed',
+      message: 'Changes save on this phone first and send themselves later.',
+    },
+    merging: {
+      title: 'Two devices, one book',
+      message: 'The latest edit of each detail wins. Allergies from both are kept.',
+    },
+    photos: {
+      title: 'Private photos stay here',
+      message: 'Only photos of public posts are uploaded. Export your data to back up the rest.',
+    },
+  },
+  entities: {
+    stylist: 'Business profile',
+    client: 'Client',
+    pinnedReminder: 'Pinned reminder',
+    formula: 'Formula',
+    visit: 'Visit',
+    appointment: 'Appointment',
+    bookingRequest: 'Booking request',
+    post: 'Post',
+    payment: 'Payment',
+    expense: 'Expense',
+    supplyItem: 'Supply',
+    supplyAdjustment: 'Stock change',
+    service: 'Service',
+    timeOff: 'Time off',
+    rentRate: 'Chair rent',
+  },
+  failed: {
+    bannerTitle_one: '{{count}} change didn’t sync.',
+    bannerTitle_other: '{{count}} changes didn’t sync.',
+    bannerMessage: 'Nothing is lost. Take a look.',
+    actionLabel: '{{action}}: {{title}}',
+    reasons: {
+      rejectedCreate: 'Foilio couldn’t accept this, so it’s only on this phone. Check it and save.',
+      rejectedUpdate:
+        'Foilio couldn’t accept your edit, so it’s only on this phone. Check it and save.',
+      overridden: 'This was deleted on another device before your change synced.',
+    },
+    fix: 'Fix',
+    restore: 'Restore as new',
+    restored: 'Restored',
+    retryQueued: 'It will be sent again.',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessages: {
+      rejectedCreate: '“{{title}}” will be deleted, with anything that belongs to it.',
+      rejectedUpdate: '“{{title}}” goes back to its last synced version at the next sync.',
+      overridden: '“{{title}}” stays deleted, and this last copy is erased.',
+    },
+    chooseClient: 'Which client is it for?',
+    alreadyCheckedOut: 'That appointment was checked out again, so its visit is already there.',
+    bookAnotherTime: 'Book another time',
+  },
+} as const;

@@ -12,6 +12,7 @@ async function startScheduler({ error = undefined, isOnline = true } = {}) {
     attemptSeconds: [],
     appLifecycle: createFakeAppLifecycle(),
     onUnauthorized: jest.fn(),
+    onPhaseChange: jest.fn(),
   };
   const ignoreUnsubscribe = () => {};
   harness.scheduler = startSyncScheduler({
@@ -36,7 +37,7 @@ async function startScheduler({ error = undefined, isOnline = true } = {}) {
         },
       },
     },
-    onPhaseChange: () => {},
+    onPhaseChange: harness.onPhaseChange,
     onUnauthorized: harness.onUnauthorized,
   });
   await jest.advanceTimersByTimeAsync(0);
@@ -81,6 +82,11 @@ it('reports a 401', async () => {
   const error = new ApiError(401, 'unauthorized', 'Bearer token is missing or invalid');
   const { onUnauthorized } = await startScheduler({ error });
   expect(onUnauthorized).toHaveBeenCalledWith(error);
+});
+
+it('reports a full disk', async () => {
+  const { onPhaseChange } = await startScheduler({ error: new Error('database or disk is full') });
+  expect(onPhaseChange).toHaveBeenLastCalledWith('diskFull');
 });
 
 it('does not retry after stop', async () => {
