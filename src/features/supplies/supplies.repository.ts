@@ -4,7 +4,7 @@ import { isLowStock } from '@foilio/domain/stock';
 import { normalizeForSearch } from '@foilio/domain/text';
 import { toInstant } from '@foilio/domain/time/instant';
 import type { SqlExecutor } from '../../core/database/Database';
-import { RecordNotFoundError } from '../../core/database/readRecords';
+import { listRecords, RecordNotFoundError } from '../../core/database/readRecords';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
 
 export const SUPPLY_TABLES = ['supplyItem', 'supplyAdjustment'] as const;
@@ -99,6 +99,15 @@ export async function updateSupply(
 ): Promise<void> {
   await writer.update('supplyItem', baseline.id, fields, baseline);
   if (quantity !== baseline.quantity) await setStockCount(writer, baseline.id, quantity);
+}
+
+/** The item is deleted first, so that deleting an adjustment does not recompute its stock. */
+export async function deleteSupply(writer: RecordWriter, supplyItemId: string): Promise<void> {
+  await writer.delete('supplyItem', supplyItemId);
+  const adjustments = await listRecords(writer, 'supplyAdjustment', 'WHERE supplyItemId = ?', [
+    supplyItemId,
+  ]);
+  for (const { id } of adjustments) await writer.delete('supplyAdjustment', id);
 }
 
 export interface OrderLine {

@@ -8,6 +8,7 @@ import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { RecordFormScreen } from '../../features/recordForms/RecordFormScreen';
 import {
   createSupply,
+  deleteSupply,
   updateSupply,
   type Supply,
   type SupplyInput,
@@ -68,7 +69,7 @@ function SupplyForm({ supply }: { supply: Supply | null }) {
           label: t('money.supplies.form.delete'),
           confirmationTitle: t('money.supplies.form.deleteTitle', { name: getSupplyTitle(supply) }),
           confirmationMessage: t('money.supplies.form.deleteMessage'),
-          write: writer => writer.delete('supplyItem', supply.id),
+          write: writer => deleteSupply(writer, supply.id),
           onDeleted: () => closeForm(t('money.supplies.form.deleted')),
         }
       }

@@ -1,9 +1,11 @@
 import { createTestClock } from '../../../../test/support/testClock';
 import { startTestServer } from '../../../../test/support/testServer';
 import { openDeviceSession, openOfflineSession } from '../../../../test/support/testSession';
+import { listRecords } from '../../../core/database/readRecords';
 import {
   countLowSupplies,
   createSupply,
+  deleteSupply,
   findSupply,
   listSupplies,
   receiveOrder,
@@ -68,8 +70,18 @@ describe('on one device', () => {
 
   test('a deleted item is not counted as low', async () => {
     const id = await createColor(session, 0);
-    await session.write(writer => writer.delete('supplyItem', id));
+    await session.write(writer => deleteSupply(writer, id));
     expect(await countLowSupplies(session.database)).toBe(0);
+  });
+
+  test('deleting an item deletes its adjustments and no others', async () => {
+    const deletedId = await createColor(session, 6);
+    const retainedId = await createColor(session, 2);
+    await applySteps(session, deletedId, [-1, -1]);
+    await session.write(writer => deleteSupply(writer, deletedId));
+    expect(await listRecords(session.database, 'supplyAdjustment')).toMatchObject([
+      { supplyItemId: retainedId },
+    ]);
   });
 
   test('an edit that leaves the quantity alone keeps a step made after the form opened', async () => {

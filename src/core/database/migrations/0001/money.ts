@@ -65,6 +65,8 @@ export const moneyStatements = [
     WHEN (OLD.supplyItemId, OLD.kind, OLD.quantity, OLD.createdAt)
       <> (NEW.supplyItemId, NEW.kind, NEW.quantity, NEW.createdAt)
     BEGIN ${buildStockReplay('OLD.supplyItemId')} ${buildStockReplay('NEW.supplyItemId')} END`,
+  // A deleted item keeps its last stock, for a device that restores its copy of the item.
   `CREATE TRIGGER supplyStockOnDelete AFTER DELETE ON supplyAdjustment
+    WHEN EXISTS (SELECT 1 FROM supplyItem WHERE id = OLD.supplyItemId)
     BEGIN ${buildStockReplay('OLD.supplyItemId')} END`,
 ];
