@@ -30,6 +30,13 @@ export class SalonBuilder {
     );
   }
 
+  /** The client's records of `entity`, in the order in which they were added. */
+  listClientRecords(entity: EntityName, clientId: string): StoredRecord[] {
+    return this.records.filter(
+      record => record.entity === entity && record.payload.clientId === clientId,
+    );
+  }
+
   addRecord<Name extends EntityName>(
     entity: Name,
     input: EntityInput<Name>,

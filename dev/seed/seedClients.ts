@@ -6,6 +6,7 @@ import type { ServiceKey } from './seedServices';
 export interface SeedClient {
   id: string;
   name: string;
+  phone: string;
   serviceKey: ServiceKey;
   formula?: { id: string; content: FormulaContent };
 }
@@ -115,9 +116,10 @@ export function seedClients(salon: SalonBuilder): SeedClient[] {
   const clients: SeedClient[] = [];
   for (const [index, [name, serviceKey]] of [...FEATURED_CLIENTS, ...otherClients].entries()) {
     const birthday = getDateParts(salon.getDate(name === 'Sofia Reyes' ? 0 : 3 + index * 4));
+    const phone = `+13125550${100 + index}`;
     const id = salon.addRecord('client', {
       name,
-      phone: `+13125550${100 + index}`,
+      phone,
       birthDay: birthday.day,
       birthMonth: birthday.month,
       referredByClientId: index === 2 || index === 6 ? clients[0]?.id : null,
@@ -133,7 +135,7 @@ export function seedClients(salon: SalonBuilder): SeedClient[] {
         clientId: id,
         text: 'Wedding in June. Keep the length.',
       });
-    clients.push({ id, name, serviceKey, formula });
+    clients.push({ id, name, phone, serviceKey, formula });
   }
   return clients;
 }

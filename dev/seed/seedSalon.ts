@@ -7,6 +7,7 @@ import { SalonBuilder } from './SalonBuilder';
 import { seedClients } from './seedClients';
 import { seedCosts } from './seedCosts';
 import { seedPortfolio } from './seedPortfolio';
+import { seedRequests } from './seedRequests';
 import { seedSchedule, WORKING_WEEKDAYS } from './seedSchedule';
 import { seedServices } from './seedServices';
 
@@ -17,7 +18,8 @@ export async function seedSalon(dependencies: ServerDependencies, stylist: Styli
   const clients = seedClients(salon);
   seedSchedule(salon, serviceIds, clients);
   seedCosts(salon);
-  await seedPortfolio(dependencies, salon, serviceIds, clients);
+  const postIds = await seedPortfolio(dependencies, salon, serviceIds, clients);
+  seedRequests(salon, serviceIds, postIds, clients);
 
   await runAccountTransaction(dependencies.pool, stylist.id, async transaction => {
     await saveStoredRecords(transaction, salon.records);
