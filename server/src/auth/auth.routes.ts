@@ -12,7 +12,7 @@ import { consumeSignInCode, sendSignInCode } from './signInCodes';
 
 export function registerAuthRoutes(app: App, dependencies: ServerDependencies): void {
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, async (request, reply) => {
-    await sendSignInCode(dependencies, request.body.email);
+    await sendSignInCode(dependencies, request.body.email, request.ip);
     return reply.status(204).send();
   });
 

@@ -3,6 +3,7 @@ import { accountsAndRecordsMigration } from './migrations/0001-accounts-and-reco
 import { publicPageMigration } from './migrations/0002-public-page';
 import { identitiesAndSubscriptionsMigration } from './migrations/0003-identities-and-subscriptions';
 import { syncCommitsMigration } from './migrations/0004-sync-commits';
+import { emailDeliveryMigration } from './migrations/0005-email-delivery';
 import { runTransaction } from './pool';
 
 /** Append only: a migration's position is its version, and a released one never changes. */
@@ -11,6 +12,7 @@ const MIGRATIONS = [
   publicPageMigration,
   identitiesAndSubscriptionsMigration,
   syncCommitsMigration,
+  emailDeliveryMigration,
 ];
 
 export async function migrateDatabase(pool: Pool): Promise<void> {

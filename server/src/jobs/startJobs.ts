@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { resumeAccountDeletions } from '../account/deleteAccount';
 import { recheckSubscriptions } from '../billing/recheckSubscriptions';
 import type { ServerDependencies } from '../dependencies';
+import { retryRequestEmails } from '../public/booking/requestEmailQueue';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { deleteUnreferencedMedia } from './deleteUnreferencedMedia';
 
@@ -14,6 +15,7 @@ interface Job {
 /** Every instance runs every job, so a job must tolerate concurrent and interrupted runs. */
 const JOBS: Job[] = [
   { run: recheckSubscriptions, intervalMs: MINUTE_MS },
+  { run: retryRequestEmails, intervalMs: MINUTE_MS },
   { run: resumeAccountDeletions, intervalMs: 10 * MINUTE_MS },
   { run: deleteExpiredRows, intervalMs: 10 * MINUTE_MS },
   { run: deleteUnreferencedMedia, intervalMs: DAY_MS },

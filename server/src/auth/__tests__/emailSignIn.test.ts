@@ -13,6 +13,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(() => {
+  // Resets the hourly limit of the IP address that all tests share.
+  server.clock.advance(HOUR_MS);
   email = `${randomUUID()}@foilio.test`;
 });
 afterEach(() => jest.restoreAllMocks());
@@ -114,6 +116,29 @@ it('invalidates only the token that signs out', async () => {
 
   expect((await postJson('/sync', {}, headers)).statusCode).toBe(401);
   expect((await postJson('/sync', {}, otherDevice.headers)).statusCode).toBe(200);
+});
+
+describe('the limit of an IP address', () => {
+  const requestOtherCodes = count =>
+    runConcurrently(count, () => requestCode(`${randomUUID()}@foilio.test`));
+
+  it('sends only 30 of 33 concurrently requested codes', async () => {
+    const responses = await requestOtherCodes(33);
+    expect(responses.filter(({ statusCode }) => statusCode === 429)).toHaveLength(3);
+  });
+
+  it('does not count a code that was used', async () => {
+    await verifyCode(await receiveCode());
+    await requestOtherCodes(29);
+    expect((await requestCode()).statusCode).toBe(204);
+  });
+
+  it('does not affect another IP address', async () => {
+    await requestOtherCodes(30);
+    const request = { method: 'POST', url: '/auth/code', body: { email } };
+    const response = await server.app.inject({ ...request, remoteAddress: '127.0.0.2' });
+    expect(response.statusCode).toBe(204);
+  });
 });
 
 describe('when the SMTP server is down', () => {

@@ -1,4 +1,5 @@
-import { HOUR_MS } from '@foilio/domain/time/durations';
+import { DAY_MS, HOUR_MS } from '@foilio/domain/time/durations';
+import { retryRequestEmails } from '../booking/requestEmailQueue';
 import { buildApp } from '../../buildApp';
 import { TEST_NOW } from '../../../../test/support/testClock';
 import {
@@ -124,6 +125,39 @@ describe('submitting', () => {
     const response = await account.submitRequest({ [field]: value });
     expect(response.statusCode).toBe(400);
     expect(Object.keys(response.json().error.fields)).toEqual([field]);
+  });
+});
+
+describe('an email that failed', () => {
+  let requestId: string;
+
+  beforeEach(async () => {
+    const mailer = { sendEmail: jest.fn().mockRejectedValue(new Error('ECONNREFUSED')) };
+    const [response] = await submitToOtherInstance(1, { mailer });
+    requestId = response.json().id;
+  });
+
+  /** Runs the job twice concurrently, as two instances do. */
+  function retryAfter(durationMs: number) {
+    server.clock.advance(durationMs);
+    return Promise.all([1, 2].map(() => retryRequestEmails(server.dependencies, server.app.log)));
+  }
+
+  it('is sent once by the retry job', async () => {
+    await retryAfter(HOUR_MS);
+    await retryAfter(HOUR_MS);
+    expect(listEmails()).toHaveLength(1);
+  });
+
+  it('is not sent once the stylist has answered the request', async () => {
+    await account.updateRecord('bookingRequest', requestId, { status: 'declined' });
+    await retryAfter(HOUR_MS);
+    expect(listEmails()).toEqual([]);
+  });
+
+  it('is not sent after a day', async () => {
+    await retryAfter(DAY_MS + 1);
+    expect(listEmails()).toEqual([]);
   });
 });
 

@@ -15,7 +15,7 @@ import type { ProfileCache } from '../profile/profileCache';
 import { findById, type PublicProfile } from '../profile/publicProfile';
 import { hasSchedule, loadAvailableSlots } from './availableSlots';
 import { RATE_LIMIT_WINDOW_MS } from './rateLimit';
-import { sendRequestEmail } from './requestEmail';
+import { sendRequestEmail } from './requestEmailQueue';
 import { saveBookingRequest } from './saveBookingRequest';
 import { parseSubmission, submissionSchema, type Submission } from './submission';
 
@@ -55,8 +55,10 @@ export function registerBookingRoutes(
   async function submitRequest(profile: PublicProfile, submission: Submission, ipAddress: string) {
     const input = parseSubmission(submission, profile, clock.getNowMs());
     const { requestId, isNew } = await saveBookingRequest(dependencies, profile, input, ipAddress);
-    if (isNew)
-      runInBackground(sendRequestEmail(dependencies, profile, input), 'Request email failed');
+    if (isNew) {
+      const delivery = sendRequestEmail(dependencies, { stylistId: profile.stylistId, requestId });
+      runInBackground(delivery, 'Request email failed');
+    }
     return requestId;
   }
 

@@ -1,11 +1,12 @@
+import type { Post } from '@foilio/domain/entities/post';
+import type { BookingRequest } from '@foilio/domain/entities/scheduling';
+import type { Stylist } from '@foilio/domain/entities/stylist';
+import { createFormatters } from '@foilio/domain/formatters';
 import { html } from '@foilio/domain/html';
 import { formatPhone } from '@foilio/domain/phone';
 import { DEFAULT_THEME_ID, getTheme } from '@foilio/domain/themes';
-import type { ServerDependencies } from '../../dependencies';
 import { renderEmailLayout } from '../../mail/emailLayout';
 import type { Email } from '../../mail/mailer';
-import { findById, type PublicProfile } from '../profile/publicProfile';
-import type { BookingRequestInput } from './submission';
 
 const INSTRUCTIONS = 'Open Foilio to accept it, choose another time or decline.';
 
@@ -19,19 +20,24 @@ function renderDetail(label: string, value: string) {
   </div>`;
 }
 
-function createRequestEmail(to: string, profile: PublicProfile, input: BookingRequestInput): Email {
+export function createRequestEmail(
+  to: string,
+  stylist: Stylist,
+  request: BookingRequest,
+  post: Post | null,
+): Email {
   const details = Object.entries({
-    From: input.name,
-    Mobile: formatPhone(input.phone, profile.country),
-    Service: input.service,
-    When: profile.formatters.formatDateTime(input.preferredStart),
-    Look: findById(profile.posts, input.postId)?.caption ?? '',
-    Message: input.message,
+    From: request.name,
+    Mobile: formatPhone(request.phone, stylist.country),
+    Service: request.service,
+    When: createFormatters(stylist).formatDateTime(request.preferredStart),
+    Look: post?.caption ?? '',
+    Message: request.message,
   }).filter(([, value]) => value !== '');
 
   return {
     to,
-    subject: `New booking request from ${input.name}`,
+    subject: `New booking request from ${request.name}`,
     text: [...details.map(detail => detail.join(': ')), '', INSTRUCTIONS].join('\n'),
     html: renderEmailLayout(
       'New booking request',
@@ -43,18 +49,4 @@ function createRequestEmail(to: string, profile: PublicProfile, input: BookingRe
         </p>`,
     ),
   };
-}
-
-/** Does nothing for an account without an email address. */
-export async function sendRequestEmail(
-  { pool, mailer }: ServerDependencies,
-  profile: PublicProfile,
-  input: BookingRequestInput,
-): Promise<void> {
-  const { rows } = await pool.query<{ email: string | null }>(
-    'SELECT email FROM accounts WHERE stylist_id = $1',
-    [profile.stylistId],
-  );
-  const address = rows[0]?.email;
-  if (address) await mailer.sendEmail(createRequestEmail(address, profile, input));
 }

@@ -6,6 +6,7 @@ import { createServerRecord } from '../../sync/serverWrites';
 import { findById, type PublicProfile } from '../profile/publicProfile';
 import { hasSchedule, isSlotAvailable } from './availableSlots';
 import { countSubmission } from './rateLimit';
+import { enqueueRequestEmail } from './requestEmailQueue';
 import { createFieldError, type BookingRequestInput } from './submission';
 
 async function findIdenticalRequestId(
@@ -45,6 +46,7 @@ export async function saveBookingRequest(
       { ...input, stylistHandle: profile.handle },
       toInstant(nowMs),
     );
+    await enqueueRequestEmail(transaction, id, nowMs);
     return { requestId: id, isNew: true };
   });
 }
