@@ -1,7 +1,7 @@
 import type { Stylist } from './entities/stylist';
 import { addMinutes, type Instant } from './time/instant';
 import { formatLocalDate, type LocalDate } from './time/localDate';
-import { formatLocalTime } from './time/localTime';
+import { formatLocalTime, formatLocalTimeRange } from './time/localTime';
 import { toLocalDate, toLocalDateTime } from './time/timeZone';
 
 export type FormatSettings = Pick<Stylist, 'timeZone' | 'uses24HourClock' | 'currency' | 'country'>;
@@ -54,7 +54,11 @@ export function createFormatters({ timeZone, uses24HourClock, currency, country 
   }
 
   function formatTimeRange(start: Instant, durationMin: number): string {
-    return `${formatTime(start)}–${formatTime(addMinutes(start, durationMin))}`;
+    const range = {
+      start: toLocalDateTime(start, timeZone).time,
+      end: toLocalDateTime(addMinutes(start, durationMin), timeZone).time,
+    };
+    return formatLocalTimeRange(range, uses24HourClock);
   }
 
   function formatDate(instant: Instant): string {

@@ -18,20 +18,20 @@ test('acceptance check 3: a conflict blocks saving, and the next free time saves
 }) => {
   await phone.launch((await createSalon()).account);
   await phone.openTab('Calendar');
-  await expect(phone.getButton('Maya Chen, Gloss, 10:00 AM–11:00 AM')).toBeVisible();
+  await expect(phone.getButton('Maya Chen, Gloss, 10:00–11:00 AM')).toBeVisible();
 
   await phone.tap('Add appointment');
   await chooseClient(phone, 'Theo Park');
   await phone.pickDateTime('Start', '10:30');
   await phone.tap('45 min');
-  await expect(phone.getText('Maya Chen is booked 10:00 AM–11:00 AM.')).toBeVisible();
+  await expect(phone.getText('Maya Chen is booked 10:00–11:00 AM.')).toBeVisible();
   await expect(phone.getButton('Save appointment')).toBeDisabled();
 
   await phone.tap('11:00 AM');
   await phone.tap('Save appointment');
   await expect(phone.getButton('Send confirmation')).toBeVisible();
   await phone.tap('Back');
-  await expect(phone.getButton('Theo Park, 11:00 AM–11:45 AM')).toBeVisible();
+  await expect(phone.getButton('Theo Park, 11:00–11:45 AM')).toBeVisible();
 });
 
 test('rebooking from Client Card takes three taps and keeps 10:00 across a clock change', async ({
@@ -46,7 +46,7 @@ test('rebooking from Client Card takes three taps and keeps 10:00 across a clock
   await phone.page.getByRole('radio', { name: '6 weeks' }).click();
   await phone.tap('Save appointment');
 
-  await expect(phone.getText('10:00 AM–11:00 AM')).toBeVisible();
+  await expect(phone.getText('10:00–11:00 AM')).toBeVisible();
   await expect
     .poll(() => listServerRecords(account, 'appointment'))
     .toContainEqual(
@@ -85,7 +85,7 @@ test('a drag onto a taken time is blocked, and a drag to a free time moves', asy
 
   await dragBlock(phone, block, '10:00 AM', { x: 0, y: 1.5 * HOUR_HEIGHT });
   await page.mouse.up();
-  await expect(phone.getText('Theo Park is booked 12:00 PM–1:00 PM.')).toBeVisible();
+  await expect(phone.getText('Theo Park is booked 12:00–1:00 PM.')).toBeVisible();
   await phone.tap('Close');
 
   await dragBlock(phone, block, '10:00 AM', { x: 0, y: HOUR_HEIGHT });
@@ -121,10 +121,10 @@ test('restoring a cancelled appointment runs the conflict check', async ({ phone
   await phone.tap('1 cancelled or no-show');
   await phone.tap(/Theo Park.*Cancelled/);
   await phone.tap('Restore appointment');
-  await expect(phone.getText('Maya Chen is booked 10:00 AM–11:00 AM.')).toBeVisible();
+  await expect(phone.getText('Maya Chen is booked 10:00–11:00 AM.')).toBeVisible();
 
   await phone.tap('11:00 AM');
-  await expect(phone.getText('11:00 AM–11:30 AM')).toBeVisible();
+  await expect(phone.getText('11:00–11:30 AM')).toBeVisible();
   await expect(phone.getButton('Check out')).toBeVisible();
 });
 

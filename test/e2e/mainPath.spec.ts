@@ -84,7 +84,7 @@ test('a portfolio post turns into a booked appointment', async ({
   await test.step('the client and the appointment reach a second device', async () => {
     await secondPhone.launch();
     await signIn(secondPhone, email);
-    await expect(secondPhone.getText('3:00 PM–4:00 PM')).toBeVisible();
+    await expect(secondPhone.getText('3:00–4:00 PM')).toBeVisible();
     await secondPhone.openTab('Clients');
     await expect(secondPhone.getButton(/Lily Vega/)).toBeVisible();
   });

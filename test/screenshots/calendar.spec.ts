@@ -70,7 +70,7 @@ test('overlaps, long names and cancellations', async ({ phone, capture, themeId 
   await phone.launch(account);
   await phone.openTab('Calendar');
   await capture('overlap');
-  await phone.tap(/10:00 AM–11:00 AM/);
+  await phone.tap(/10:00–11:00 AM/);
   await capture('overlap-detail');
   await phone.tap('Back');
   await phone.tap('1 cancelled or no-show');

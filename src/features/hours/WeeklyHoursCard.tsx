@@ -1,4 +1,5 @@
 import { listTimeRanges, listWeekdays } from '@foilio/domain/scheduling/workingHours';
+import { formatLocalTimeRange } from '@foilio/domain/time/localTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStylist } from '../../core/session/useStylist';
@@ -8,7 +9,7 @@ import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
 import { createStyles } from '../../ui/theme';
 import { heights, radii, spacing } from '../../ui/tokens';
-import { formatLocalTimeRange, formatWeekday } from './formatHours';
+import { formatWeekday } from './formatHours';
 
 export function WeeklyHoursCard({ onPressDay }: { onPressDay: (weekday: number) => void }) {
   const { t } = useTranslation();

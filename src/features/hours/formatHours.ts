@@ -1,8 +1,7 @@
 import { formatShortDate, formatWeekdayDate } from '@foilio/domain/formatters';
 import type { TimeOffSpan } from '@foilio/domain/scheduling/timeOffSpan';
-import type { TimeRange } from '@foilio/domain/scheduling/workingHours';
 import { addDays, formatLocalDate, type LocalDate } from '@foilio/domain/time/localDate';
-import { formatLocalTime } from '@foilio/domain/time/localTime';
+import { formatLocalTime, formatLocalTimeRange } from '@foilio/domain/time/localTime';
 import { i18n } from '../../core/i18n/i18n';
 
 const REFERENCE_SUNDAY = '2023-01-01';
@@ -10,10 +9,6 @@ const REFERENCE_SUNDAY = '2023-01-01';
 /** `weekday` 0 is Sunday. */
 export function formatWeekday(weekday: number, width: 'long' | 'short' = 'long'): string {
   return formatLocalDate(addDays(REFERENCE_SUNDAY, weekday), width === 'long' ? 'dddd' : 'ddd');
-}
-
-export function formatLocalTimeRange({ start, end }: TimeRange, uses24HourClock: boolean): string {
-  return `${formatLocalTime(start, uses24HourClock)}–${formatLocalTime(end, uses24HourClock)}`;
 }
 
 export function formatTimeOffSpan(

@@ -33,7 +33,7 @@ test('weekday 0 is Sunday', () => {
 test.each([
   [createAllDaySpan('2027-04-13'), 'Tue, Apr 13 · All day'],
   [createAllDaySpan('2027-12-24', '2028-01-02'), 'Dec 24 – Jan 2, 2028'],
-  [{ ...createAllDaySpan('2027-04-13'), isAllDay: false }, 'Tue, Apr 13 · 12:00 PM–1:00 PM'],
+  [{ ...createAllDaySpan('2027-04-13'), isAllDay: false }, 'Tue, Apr 13 · 12:00–1:00 PM'],
 ])('formats %j as %s', (span, expected) => {
   expect(formatTimeOffSpan(span, '2027-04-13', false)).toBe(expected);
 });
