@@ -20,7 +20,7 @@ type NotificationDevice = Pick<DeviceServices, 'notifier' | 'clock'>;
  * Stores every request as known, and returns the pending ones that were not. The requests of the
  * first sync are only stored. Returns null while that sync is incomplete.
  */
-async function claimNewRequests(transaction: SqlExecutor): Promise<BookingRequest[] | null> {
+export async function claimNewRequests(transaction: SqlExecutor): Promise<BookingRequest[] | null> {
   if ((await readSyncState(transaction)).lastSyncedAt === null) return null;
   const previousIds = await readLocalValue<string[]>(transaction, KNOWN_REQUEST_IDS_KEY);
   const rows = await transaction.query<{ id: string }>('SELECT id FROM bookingRequest');
