@@ -5,6 +5,7 @@ import { toInstant } from '@foilio/domain/time/instant';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import { createApiClient } from '../api/apiClient';
+import { refreshClientActivity } from '../database/clientActivity';
 import { createDatabase, type Database } from '../database/Database';
 import { migrateDatabase } from '../database/migrate';
 import { findRecord } from '../database/readRecords';
@@ -95,7 +96,9 @@ export async function openAccountSession(
           toInstant(clock.getNowMs() + clockOffsetMs),
           createUuid,
         );
-        return { result: await callback(writer), changedTables: writer.changedTables };
+        const callbackResult = await callback(writer);
+        await refreshClientActivity(transaction);
+        return { result: callbackResult, changedTables: writer.changedTables };
       });
       emitChange({ tables: [...changedTables], origin: 'write' });
       return result;

@@ -1,6 +1,7 @@
 import { ENTITY_NAMES, type EntityName, type Payload } from '@foilio/domain/entities/entities';
 import { applyOpPayload } from '@foilio/domain/sync/opPayload';
 import type { SyncRecord } from '@foilio/domain/sync/protocol';
+import { refreshClientActivity } from '../database/clientActivity';
 import type { SqlExecutor } from '../database/Database';
 import { deleteRows, upsertRows } from '../database/writeRows';
 import { selectOps, type QueuedOp } from './opQueue';
@@ -59,5 +60,6 @@ export async function applyPulledRecords(
     await upsertRows(transaction, entity, liveRecords);
     await deleteRows(transaction, entity, deletedIds);
   }
+  await refreshClientActivity(transaction);
   return changedEntities;
 }

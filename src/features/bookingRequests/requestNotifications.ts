@@ -10,7 +10,7 @@ import type { AccountSession } from '../../core/session/AccountSession';
 import { readSyncState } from '../../core/sync/syncState';
 import { listRequests } from './bookingRequests.repository';
 
-const KNOWN_REQUEST_IDS_KEY = 'knownBookingRequestIds';
+const HAS_STORED_FIRST_SYNC_KEY = 'hasStoredFirstSyncRequests';
 const UNLIMITED_PAGE = { limit: -1, offset: 0 };
 
 type NotificationSession = Pick<AccountSession, 'database' | 'stylistId' | 'subscribeToChanges'>;
@@ -21,19 +21,18 @@ type NotificationDevice = Pick<DeviceServices, 'notifier' | 'clock'>;
  * first sync are only stored. Returns null while that sync is incomplete.
  */
 export async function claimNewRequests(transaction: SqlExecutor): Promise<BookingRequest[] | null> {
-  if ((await readSyncState(transaction)).lastSyncedAt === null) return null;
-  const previousIds = await readLocalValue<string[]>(transaction, KNOWN_REQUEST_IDS_KEY);
-  const rows = await transaction.query<{ id: string }>('SELECT id FROM bookingRequest');
-  await writeLocalValue(
-    transaction,
-    KNOWN_REQUEST_IDS_KEY,
-    rows.map(row => row.id),
+  const newRows = await transaction.query<{ id: string }>(
+    'UPDATE bookingRequest SET isKnown = 1 WHERE NOT isKnown RETURNING id',
   );
-  if (previousIds === null) return [];
+  if ((await readSyncState(transaction)).lastSyncedAt === null) return null;
+  if (!(await readLocalValue<boolean>(transaction, HAS_STORED_FIRST_SYNC_KEY))) {
+    await writeLocalValue(transaction, HAS_STORED_FIRST_SYNC_KEY, true);
+    return [];
+  }
 
-  const knownIds = new Set(previousIds);
+  const newIds = new Set(newRows.map(row => row.id));
   const pendingRequests = await listRequests(transaction, 'pending', UNLIMITED_PAGE);
-  return pendingRequests.filter(request => !knownIds.has(request.id));
+  return pendingRequests.filter(request => newIds.has(request.id));
 }
 
 function createContent(requests: BookingRequest[], settings: FormatSettings): NotificationContent {

@@ -1,8 +1,8 @@
 import type { Post } from '@foilio/domain/entities/post';
 import type { Instant } from '@foilio/domain/time/instant';
+import { CLIENT_ACTIVITY_TABLES } from '../../core/database/clientActivity';
 import type { SqlExecutor } from '../../core/database/Database';
 import { countRecords, findRecord, listRecords } from '../../core/database/readRecords';
-import { CLIENT_ACTIVITY_TABLES, refreshClientActivity } from './clientActivity';
 import { listReferredClients } from './clientSummary';
 
 const MAX_POST_COUNT = 20;
@@ -27,7 +27,6 @@ async function readClientStatistics(
   database: SqlExecutor,
   clientId: string,
 ): Promise<ClientStatistics> {
-  await refreshClientActivity(database);
   const [row] = await database.query<{ spentCents: number | null; medianGapDays: number | null }>(
     `SELECT medianGapDays,
       (SELECT sum(amountCents) FROM payment WHERE clientId = client.id) AS spentCents

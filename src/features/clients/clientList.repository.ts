@@ -1,12 +1,12 @@
 import { normalizeForSearch } from '@foilio/domain/text';
 import type { Instant } from '@foilio/domain/time/instant';
 import type { InstantRange } from '@foilio/domain/time/timeZone';
+import { CLIENT_ACTIVITY_TABLES } from '../../core/database/clientActivity';
 import type { SqlExecutor } from '../../core/database/Database';
 import { countRecords } from '../../core/database/readRecords';
 import { decodeRow } from '../../core/database/rowCodec';
 import type { SqlValue } from '../../core/device/storage.types';
 import type { Page } from '../../core/query/usePagedQuery';
-import { CLIENT_ACTIVITY_TABLES, refreshClientActivity } from './clientActivity';
 import { CLIENT_SUMMARY_COLUMNS, type ClientSummary } from './clientSummary';
 
 export const CLIENT_LIST_TABLES = [...CLIENT_ACTIVITY_TABLES, 'post'] as const;
@@ -65,7 +65,6 @@ export async function listClients(
   { view, searchText, todayRange }: ClientListQuery,
   { limit, offset }: Page,
 ): Promise<ClientListItem[]> {
-  await refreshClientActivity(database);
   const rebookDue = createRebookDueCondition(todayRange);
   const filter = view === 'rebookDue' ? rebookDue : MATCH_ALL;
   const search = createSearchCondition(searchText);

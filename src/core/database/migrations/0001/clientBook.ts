@@ -11,6 +11,15 @@ function createActivityTriggers(table: 'visit' | 'appointment'): string[] {
   ];
 }
 
+/** A client without a median gap uses the rebook interval of their last service. */
+function createServiceTrigger(event: 'Insert' | 'Update' | 'Delete', condition: string): string {
+  return `CREATE TRIGGER service${event}InvalidatesClients AFTER ${event} ON service
+    WHEN ${condition} BEGIN
+      UPDATE client SET isActivityStale = 1
+      WHERE lastVisitAt IS NOT NULL AND medianGapDays IS NULL AND NOT isActivityStale;
+    END`;
+}
+
 export const clientBookStatements = [
   // The columns from isActivityStale on are a cache that refreshClientActivity fills.
   `CREATE TABLE client (
@@ -50,11 +59,10 @@ export const clientBookStatements = [
   'CREATE INDEX visitByDate ON visit (date, productCostCents, priceChargedCents, service)',
   ...createActivityTriggers('visit'),
   ...createActivityTriggers('appointment'),
-  // A client without a median gap uses the rebook interval of their last service.
-  ...['Insert', 'Update', 'Delete'].map(
-    event => `CREATE TRIGGER service${event}InvalidatesClients AFTER ${event} ON service BEGIN
-      UPDATE client SET isActivityStale = 1
-      WHERE lastVisitAt IS NOT NULL AND medianGapDays IS NULL AND NOT isActivityStale;
-    END`,
+  createServiceTrigger('Insert', 'new.rebookIntervalWeeks IS NOT NULL'),
+  createServiceTrigger(
+    'Update',
+    'new.name <> old.name OR new.rebookIntervalWeeks IS NOT old.rebookIntervalWeeks',
   ),
+  createServiceTrigger('Delete', 'old.rebookIntervalWeeks IS NOT NULL'),
 ];

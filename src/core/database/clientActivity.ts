@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '../../core/database/Database';
+import type { SqlExecutor } from './Database';
 
 /** The tables that the activity columns of `client` are computed from. */
 export const CLIENT_ACTIVITY_TABLES = ['client', 'visit', 'appointment', 'service'] as const;
@@ -26,12 +26,13 @@ const SERVICE_INTERVAL_DAYS = `
   )`;
 
 /**
- * Recomputes the cached activity of the clients that triggers have marked as stale. Call it before
- * reading those columns. Computing them inside the triggers would repeat the work for every visit
- * of a first sync, and computing them in each query would leave no index to sort by.
+ * Recomputes the cached activity of the clients that triggers have marked as stale. Every write and
+ * every pulled page ends with it, so no read waits for it. Computing the columns inside the triggers
+ * would repeat the work for every visit of a first sync, and computing them in each query would
+ * leave no index to sort by.
  */
-export async function refreshClientActivity(database: SqlExecutor): Promise<void> {
-  await database.query(`
+export async function refreshClientActivity(transaction: SqlExecutor): Promise<void> {
+  await transaction.query(`
     UPDATE client SET
       isActivityStale = 0,
       lastBookedStart = (
