@@ -29,6 +29,7 @@ export interface QueuedOp extends SyncOp {
   sequence: number;
   isCreate: 0 | 1;
   errorCode: string | null;
+  errorMessage: string | null;
 }
 
 export function enqueueOps(transaction: SqlExecutor, ops: NewOp[]): Promise<void> {
@@ -51,7 +52,8 @@ export function enqueueOps(transaction: SqlExecutor, ops: NewOp[]): Promise<void
 
 type OpRow = Omit<QueuedOp, 'payload'> & { payload: string };
 
-const OP_COLUMNS = 'sequence, id, entity, entityId, op, payload, createdAt, isCreate, errorCode';
+const OP_COLUMNS =
+  'sequence, id, entity, entityId, op, payload, createdAt, isCreate, errorCode, errorMessage';
 
 function parseOpRow(row: OpRow): QueuedOp {
   return { ...row, payload: JSON.parse(row.payload) as Payload };

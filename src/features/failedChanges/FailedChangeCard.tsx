@@ -47,7 +47,7 @@ interface FailedChangeCardProps {
 export function FailedChangeCard({ change, onRestore }: FailedChangeCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, subtitle } = describeFailedChange(change, useFormatters());
+  const { title, subtitle, reason } = describeFailedChange(change, useFormatters());
   const retry = useWriteMutation(retryFailedChange);
   const discard = useWriteMutation(discardFailedChange);
 
@@ -92,7 +92,7 @@ export function FailedChangeCard({ change, onRestore }: FailedChangeCardProps) {
           onPress={() => void confirmDiscard()}
         />
       </Row>
-      <Text color="textMuted">{t(`sync.failed.reasons.${change.kind}`)}</Text>
+      <Text color="textMuted">{reason}</Text>
       <Row align="stretch">
         {change.kind === 'overridden' ? (
           <Button

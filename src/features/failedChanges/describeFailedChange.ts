@@ -1,4 +1,5 @@
 import { formatWeekdayDate, type Formatters } from '@foilio/domain/formatters';
+import { sync } from '../../core/i18n/en/sync';
 import { i18n } from '../../core/i18n/i18n';
 import type { FailedChange } from './failedChanges.repository';
 
@@ -6,6 +7,7 @@ export interface ChangeDescription {
   title: string;
   /** The kind of record, and what tells it from others of that kind. */
   subtitle: string;
+  reason: string;
 }
 
 /** The first text that is not empty becomes the title. */
@@ -50,11 +52,26 @@ function listIdentifyingTexts(change: FailedChange, formatters: Formatters): (st
   }
 }
 
+function hasFieldLabel(field: string | null): field is keyof typeof sync.fields {
+  return field !== null && field in sync.fields;
+}
+
+function describeReason({ kind, invalidField }: FailedChange): string {
+  const reason = i18n.t(`sync.failed.reasons.${kind}`);
+  if (kind === 'overridden') return reason;
+  const field = i18n.t(`sync.fields.${hasFieldLabel(invalidField) ? invalidField : 'other'}`);
+  return i18n.t('sync.failed.reasonWithField', { reason, field });
+}
+
 export function describeFailedChange(
   change: FailedChange,
   formatters: Formatters,
 ): ChangeDescription {
   const entityLabel = i18n.t(`sync.entities.${change.entity}`);
   const [title, ...details] = listIdentifyingTexts(change, formatters).filter(Boolean);
-  return { title: title ?? entityLabel, subtitle: [entityLabel, ...details].join(' · ') };
+  return {
+    title: title ?? entityLabel,
+    subtitle: [entityLabel, ...details].join(' · '),
+    reason: describeReason(change),
+  };
 }

@@ -23,6 +23,8 @@ export type EntityWithFields = {
 export type FailedChange = EntityWithFields & {
   id: string;
   kind: FailureKind;
+  /** The first field that the server's message names. */
+  invalidField: string | null;
   /** The client whom the record refers to, if the device has them or their copy. */
   clientName: string | null;
 };
@@ -47,7 +49,8 @@ async function findFailedChange(
   if (lastOp.errorCode === RECORD_DELETED_CODE) kind = 'overridden';
   const fields: Payload = (await findRecord(database, entity, id)) ?? lastOp.payload;
   const clientName = await findClientName(database, fields);
-  return { entity, id, fields, kind, clientName } as FailedChange;
+  const invalidField = lastOp.errorMessage?.match(/^\w+\.(\w+)/)?.[1] ?? null;
+  return { entity, id, fields, kind, invalidField, clientName } as FailedChange;
 }
 
 /** Clients come first, because the copies of their other records follow them when restored. */

@@ -45,6 +45,10 @@ describe('a rejected edit', () => {
     ]);
   });
 
+  it('names the invalid field', async () => {
+    expect(await listChanges()).toMatchObject([{ invalidField: 'notes' }]);
+  });
+
   it('counts as failed and not as pending', async () => {
     await device.create('client', { name: 'Ava' });
     expect(await readSyncSummary(device.database)).toEqual({
