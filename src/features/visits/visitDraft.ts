@@ -5,7 +5,7 @@ import type { Instant } from '@foilio/domain/time/instant';
 import type { SqlExecutor } from '../../core/database/Database';
 import { findDerivedRecord } from '../../core/database/findDerivedRecord';
 import { findRecord, listRecords } from '../../core/database/readRecords';
-import { listClientFormulas } from '../formulas/formulas.repository';
+import { listClientFormulas, type ClientFormula } from '../formulas/formulas.repository';
 
 const DEFAULT_PAYMENT_METHOD = 'card';
 
@@ -77,6 +77,31 @@ async function findServicePriceCents(
   return service?.priceCents ?? null;
 }
 
+/** A null `service` matches every visit of the client. */
+async function findLastVisit(
+  database: SqlExecutor,
+  clientId: string | null,
+  service: string | null,
+): Promise<Visit | undefined> {
+  const [visit] = await listRecords(
+    database,
+    'visit',
+    'WHERE clientId = ? AND service = coalesce(?, service) COLLATE NOCASE ORDER BY date DESC LIMIT 1',
+    [clientId, service],
+  );
+  return visit;
+}
+
+/** A repeated service uses its previous formula, so a haircut never records a color. */
+function suggestFormulaId(formulas: ClientFormula[], sameServiceVisit?: Visit): string | null {
+  const [latestFormula] = formulas;
+  if (!sameServiceVisit) return latestFormula?.id ?? null;
+  const isNewFormula =
+    latestFormula?.lastUsedAt === null && latestFormula.createdAt >= sameServiceVisit.date;
+  if (isNewFormula) return latestFormula.id;
+  return formulas.find(({ id }) => id === sameServiceVisit.formulaId)?.id ?? null;
+}
+
 /** An appointment decides the service. Without one, the client's last service is suggested. */
 async function prefillFields(
   database: SqlExecutor,
@@ -84,23 +109,18 @@ async function prefillFields(
   appointment: Appointment | null,
   now: Instant,
 ): Promise<VisitFields> {
-  const [lastVisit] = await listRecords(
-    database,
-    'visit',
-    'WHERE clientId = ? ORDER BY date DESC LIMIT 1',
-    [clientId],
-  );
+  const lastVisit = await findLastVisit(database, clientId, null);
   const lastPayment = lastVisit && (await findPayment(database, lastVisit));
-  const [lastFormula] = clientId ? await listClientFormulas(database, clientId) : [];
+  const formulas = clientId ? await listClientFormulas(database, clientId) : [];
   const service = appointment?.service ?? lastVisit?.service ?? '';
   const servicePriceCents = appointment && (await findServicePriceCents(database, appointment));
-  const lastPriceCents = lastVisit?.service === service ? lastVisit.priceChargedCents : 0;
+  const sameServiceVisit = await findLastVisit(database, clientId, service);
   return {
     clientId,
     date: appointment && appointment.start < now ? appointment.start : now,
     service,
-    formulaId: lastFormula?.id ?? null,
-    priceChargedCents: servicePriceCents ?? lastPriceCents,
+    formulaId: suggestFormulaId(formulas, sameServiceVisit),
+    priceChargedCents: servicePriceCents ?? sameServiceVisit?.priceChargedCents ?? 0,
     productCostCents: 0,
     postIds: [],
     tipCents: 0,
