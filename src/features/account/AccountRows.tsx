@@ -7,7 +7,7 @@ import { useAccountStore } from '../../stores/account.store';
 import { MenuRow } from '../../ui/components/MenuRow';
 import { askConfirmation } from '../../ui/overlays/confirmation';
 import { countPhoneOnlyPhotos } from '../uploads/countPhoneOnlyPhotos';
-import { removeAccountFromDevice, signOut } from './account.service';
+import { countUnsyncedRecords, removeAccountFromDevice, signOut } from './account.service';
 
 /** Sign out, remove from this phone, and delete account. */
 export function AccountRows() {
@@ -26,19 +26,16 @@ export function AccountRows() {
         message: t('account.settings.signOut.message'),
         confirmLabel: t('account.settings.signOut.label'),
       });
-      if (isConfirmed) await signOut(session, device);
+      if (isConfirmed) await signOut(device, session.token);
     },
   });
 
   const confirmRemoval = useMutation({
     async mutationFn() {
-      const unsyncedRecords = await session.database.query(
-        'SELECT DISTINCT entity, entityId FROM syncOp',
-      );
+      const unsyncedCount = await countUnsyncedRecords(session.database);
       const photoCount = await countPhoneOnlyPhotos(session, device);
       const losses = [
-        unsyncedRecords.length > 0 &&
-          t('account.settings.remove.unsynced', { count: unsyncedRecords.length }),
+        unsyncedCount > 0 && t('account.settings.remove.unsynced', { count: unsyncedCount }),
         photoCount > 0 && t('account.settings.remove.photos', { count: photoCount }),
       ].filter(Boolean);
       const isConfirmed = await askConfirmation({

@@ -1,4 +1,5 @@
-import { getApiErrorCode } from '../../core/api/apiClient';
+import { createApiClient, getApiErrorCode } from '../../core/api/apiClient';
+import type { SqlExecutor } from '../../core/database/Database';
 import type { DeviceServices } from '../../core/device/DeviceServices';
 import type { AccountSession } from '../../core/session/AccountSession';
 import { getAccountDirectory, getDatabaseFileName } from '../../core/session/accountStorage';
@@ -13,17 +14,30 @@ export async function eraseLocalData(
   await files.deletePath(getAccountDirectory(stylistId));
 }
 
-export async function signOut(session: AccountSession, device: DeviceServices): Promise<void> {
+/**
+ * Works offline. The session then stays on the server, but its token exists nowhere: keeping the
+ * token for a later request would leave a working credential on a signed-out phone.
+ */
+export async function signOut(device: DeviceServices, token: string): Promise<void> {
   await clearCredentials(device);
-  // Signing out must work offline. The token is already gone from the phone.
-  session.api.delete('/auth/session').catch(() => undefined);
+  createApiClient(device.configuration.serverUrl, token)
+    .delete('/auth/session')
+    .catch(() => undefined);
+}
+
+/** Includes the records whose changes the server rejected. */
+export async function countUnsyncedRecords(database: SqlExecutor): Promise<number> {
+  const [row] = await database.query<{ recordCount: number }>(
+    'SELECT count(DISTINCT entityId) AS recordCount FROM syncOp',
+  );
+  return row?.recordCount ?? 0;
 }
 
 export async function removeAccountFromDevice(
   session: AccountSession,
   device: DeviceServices,
 ): Promise<void> {
-  await signOut(session, device);
+  await signOut(device, session.token);
   await session.close();
   await eraseLocalData(device, session.stylistId);
 }

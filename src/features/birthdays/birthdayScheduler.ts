@@ -11,7 +11,7 @@ import { cancelObsoleteNotifications } from '../notifications/cancelObsoleteNoti
 import { listClientsWithBirthdayOn, listUpcomingBirthdays } from './birthdays.repository';
 
 /** Android holds 50 pending notifications and iOS 64, and processing timers need some. */
-export const MAX_PENDING_BIRTHDAY_COUNT = 40;
+const MAX_PENDING_BIRTHDAY_COUNT = 40;
 const ID_PREFIX = 'birthday:';
 
 function getNotificationId(clientId: string, date: LocalDate): string {

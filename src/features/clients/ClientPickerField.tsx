@@ -10,7 +10,7 @@ import { Touchable } from '../../ui/components/Touchable';
 import { Field } from '../../ui/forms/Field';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
-import { describeAllergyTags, hasAllergy } from './allergies';
+import { describeAllergies } from './allergies';
 import { AllergyBadge } from './AllergyBadge';
 import { ClientAvatar } from './ClientAvatar';
 import { ClientPickerSheet } from './ClientPickerSheet';
@@ -71,6 +71,8 @@ export function ClientPickerField({
     ? t('common.deletedClient')
     : (placeholder ?? t('clients.picker.placeholder'));
   const valueText = client?.name ?? emptyText;
+  // The label replaces the children for a screen reader, so it repeats the badge.
+  const allergyText = client && describeAllergies(client);
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -85,12 +87,7 @@ export function ClientPickerField({
   return (
     <Field label={label} error={error}>
       <Touchable
-        aria-label={`${label}: ${valueText}`}
-        accessibilityHint={
-          client && hasAllergy(client)
-            ? `${describeAllergyTags(client.allergyTags)} ${client.allergyNotes}`
-            : undefined
-        }
+        aria-label={[`${label}: ${valueText}`, allergyText].filter(Boolean).join('. ')}
         onPress={openSheet}
         style={[styles.card, Boolean(error) && styles.invalid]}
       >

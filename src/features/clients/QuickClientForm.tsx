@@ -22,7 +22,7 @@ interface QuickClientFormProps {
 export function QuickClientForm({ searchText, onChoose, onCancel }: QuickClientFormProps) {
   const { t } = useTranslation();
   const { country } = useStylist();
-  const { control, handleSubmit, watch } = useZodForm(
+  const { control, handleSubmit, watch, formState } = useZodForm(
     z.object({ name: nameSchema, phone: createPhoneInputSchema(country) }),
     toNameOrPhone(searchText),
   );
@@ -57,7 +57,7 @@ export function QuickClientForm({ searchText, onChoose, onCancel }: QuickClientF
       )}
       <Button
         label={t('clients.picker.addClient')}
-        isDisabled={creation.isPending || creation.isSuccess}
+        isDisabled={formState.isSubmitting || creation.isPending || creation.isSuccess}
         onPress={submitForm}
       />
       <TextButton label={t('clients.picker.backToSearch')} onPress={onCancel} />

@@ -38,6 +38,14 @@ export function describeAllergyTags(tags: string[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
+/** The whole warning as one text. It is empty for a client who needs none. */
+export function describeAllergies(client: ClientAllergies): string {
+  if (hasAllergy(client)) {
+    return `${describeAllergyTags(client.allergyTags)} ${client.allergyNotes}`.trim();
+  }
+  return client.needsAllergyReview ? i18n.t('clients.allergy.reviewTitle') : '';
+}
+
 export function formatAllergyTag(tag: string): string {
   return tag.charAt(0).toUpperCase() + tag.slice(1);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
-import { PermissionExplainer } from '../../ui/components/PermissionExplainer';
+import { NotificationPermissionExplainer } from '../notifications/NotificationPermissionExplainer';
 import { useNotificationAccess } from '../notifications/useNotificationAccess';
 
 /** Asks for whichever permission a timer lacks to alert on time. */
@@ -9,16 +9,8 @@ export function TimerAlertNotice() {
   const { t } = useTranslation();
   const { permission, canScheduleExactly, requestExactAlarms } = useNotificationAccess();
 
-  if (permission === 'denied') {
-    return (
-      <PermissionExplainer
-        icon="bell-off-outline"
-        title={t('clients.formulas.timer.noPermissionTitle')}
-        message={t('clients.formulas.timer.noPermissionMessage')}
-      />
-    );
-  }
-  if (canScheduleExactly !== false) return null;
+  if (permission !== 'granted') return <NotificationPermissionExplainer purpose="timer" />;
+  if (canScheduleExactly) return null;
   return (
     <Banner
       tone="warning"

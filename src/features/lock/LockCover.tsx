@@ -10,25 +10,19 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDevice } from '../../core/device/DeviceServices';
-import { useSession } from '../../core/session/useSession';
-import { Button } from '../../ui/components/Button';
 import { Icon } from '../../ui/components/Icon';
 import { Text } from '../../ui/components/Text';
-import { TextButton } from '../../ui/components/TextButton';
 import { Wordmark } from '../../ui/components/Wordmark';
 import { Column } from '../../ui/layout/Stacks';
 import { useGutter } from '../../ui/layout/useGutter';
 import { createStyles } from '../../ui/theme';
 import { overlayColors, radii, spacing } from '../../ui/tokens';
-import { signOut } from '../account/account.service';
+import { LockActions } from './LockActions';
 import type { LockStatus } from './lockController';
 
 function LockPrompt({ hasFailed, onUnlock }: { hasFailed: boolean; onUnlock: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const device = useDevice();
-  const session = useSession();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -51,17 +45,7 @@ function LockPrompt({ hasFailed, onUnlock }: { hasFailed: boolean; onUnlock: () 
           {t(hasFailed ? 'account.lock.failed' : 'account.lock.message')}
         </Text>
       </Column>
-      <Button
-        label={t('account.lock.unlock')}
-        icon="fingerprint"
-        variant="heroPrimary"
-        onPress={onUnlock}
-      />
-      <TextButton
-        label={t('account.lock.useEmail')}
-        color="onHero"
-        onPress={() => void signOut(session, device)}
-      />
+      <LockActions onUnlock={onUnlock} />
     </>
   );
 }
@@ -92,7 +76,7 @@ export function LockCover({ status, onUnlock }: { status: LockStatus; onUnlock: 
 
 const useStyles = createStyles(colors => ({
   cover: { backgroundColor: colors.hero },
-  content: { flexGrow: 1, gap: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.sm },
   center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   emblem: {
     width: 96,

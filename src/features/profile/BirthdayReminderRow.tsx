@@ -7,13 +7,15 @@ import { Chip } from '../../ui/components/Chip';
 import { MenuRow } from '../../ui/components/MenuRow';
 import { Field } from '../../ui/forms/Field';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { NotificationPermissionExplainer } from '../birthdays/NotificationPermissionExplainer';
+import { NotificationPermissionExplainer } from '../notifications/NotificationPermissionExplainer';
+import { useNotificationAccess } from '../notifications/useNotificationAccess';
 import { useUpdateStylist } from './useUpdateStylist';
 
 export function BirthdayReminderRow() {
   const { t } = useTranslation();
   const { birthdayReminderHour, uses24HourClock } = useStylist();
   const updateStylist = useUpdateStylist();
+  const { permission = 'granted' } = useNotificationAccess();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('account.settings.birthdayReminder');
   const formatHour = (hour: number) => formatLocalTime(toLocalTime(hour * 60), uses24HourClock);
@@ -27,13 +29,17 @@ export function BirthdayReminderRow() {
       <MenuRow
         icon="cake-variant-outline"
         title={title}
-        subtitle={formatHour(birthdayReminderHour)}
+        subtitle={
+          permission === 'granted'
+            ? formatHour(birthdayReminderHour)
+            : t('clients.notifications.off')
+        }
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <NotificationPermissionExplainer />
+        <NotificationPermissionExplainer purpose="birthdays" />
         <Field label={t('account.settings.birthdayReminderHour')}>
-          <View role="radiogroup" style={styles.grid}>
+          <View role="radiogroup" aria-label={title} style={styles.grid}>
             {Array.from({ length: 24 }, (_, hour) => (
               <View key={hour} style={styles.cell}>
                 <Chip

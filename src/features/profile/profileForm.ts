@@ -1,7 +1,9 @@
 import { accountRequestSchema } from '@foilio/domain/api/account';
+import { RENT_PERIODS } from '@foilio/domain/entities/money';
 import { handleSchema, stylistSchema } from '@foilio/domain/entities/stylist';
 import { normalizeForSearch } from '@foilio/domain/text';
 import { z } from 'zod';
+import { createAmountInputSchema } from '../../core/forms/inputSchemas';
 import { i18n } from '../../core/i18n/i18n';
 
 const MAX_HANDLE_LENGTH = 30;
@@ -26,6 +28,19 @@ export const profileFormSchema = accountRequestSchema.extend({
 });
 
 export type ProfileFormInput = z.input<typeof profileFormSchema>;
+
+export function createSetupFormSchema(decimalSeparator: string) {
+  return profileFormSchema.extend({
+    themeId: z.int(),
+    rent: z.object({
+      amountCents: createAmountInputSchema(decimalSeparator).transform(cents => cents ?? 0),
+      period: z.enum(RENT_PERIODS),
+    }),
+  });
+}
+
+export type SetupFormInput = z.input<ReturnType<typeof createSetupFormSchema>>;
+export type SetupFormOutput = z.output<ReturnType<typeof createSetupFormSchema>>;
 
 export function suggestHandle(businessName: string): string {
   const words =

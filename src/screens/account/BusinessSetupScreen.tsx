@@ -1,73 +1,52 @@
 import type { SignInResponse } from '@foilio/domain/api/account';
-import { RENT_PERIODS } from '@foilio/domain/entities/money';
-import { DEFAULT_THEME_ID, getTheme, THEMES } from '@foilio/domain/themes';
+import { DEFAULT_THEME_ID, getTheme } from '@foilio/domain/themes';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
-import { z } from 'zod';
 import { ApiError, getApiErrorCode } from '../../core/api/apiClient';
 import { useDevice } from '../../core/device/DeviceServices';
-import { createAmountInputSchema } from '../../core/forms/inputSchemas';
 import { useZodForm } from '../../core/forms/useZodForm';
+import { signOut } from '../../features/account/account.service';
 import { clearCredentials } from '../../features/account/credentials';
 import { LogoField } from '../../features/logo/LogoField';
-import { AmountField } from '../../features/money/AmountField';
 import { BrandPreview } from '../../features/profile/BrandPreview';
 import { NameFields } from '../../features/profile/NameFields';
 import { completeBusinessSetup } from '../../features/profile/profile.service';
-import { profileFormSchema } from '../../features/profile/profileForm';
+import { createSetupFormSchema, type SetupFormOutput } from '../../features/profile/profileForm';
 import { RegionFields } from '../../features/profile/RegionFields';
+import { RentFields } from '../../features/profile/RentFields';
 import { SignInErrorBanner } from '../../features/signIn/SignInErrorBanner';
-import { ThemeSwatch } from '../../features/themes/ThemeSwatch';
+import { ThemeField } from '../../features/themes/ThemeField';
 import { Button } from '../../ui/components/Button';
-import { ChipRow } from '../../ui/components/ChipRow';
 import { Section } from '../../ui/components/Section';
-import { ChoiceField } from '../../ui/forms/ChoiceField';
-import { Field } from '../../ui/forms/Field';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
 import { askConfirmation } from '../../ui/overlays/confirmation';
 import { ThemeContext } from '../../ui/theme';
 
-const SWATCH_WIDTH = 84;
-
-function createSetupSchema(decimalSeparator: string) {
-  return profileFormSchema.extend({
-    themeId: z.int(),
-    rentAmount: createAmountInputSchema(decimalSeparator),
-    rentPeriod: z.enum(RENT_PERIODS),
-  });
-}
-
 export function BusinessSetupScreen({ credentials }: { credentials: SignInResponse }) {
   const { t } = useTranslation();
   const device = useDevice();
   const [{ decimalSeparator, ...locale }] = useState(() => device.getLocaleSettings());
-  const form = useZodForm(createSetupSchema(decimalSeparator), {
+  const form = useZodForm(createSetupFormSchema(decimalSeparator), {
     ...locale,
     businessName: '',
     handle: '',
     logoUri: null,
     themeId: DEFAULT_THEME_ID,
-    rentAmount: '',
-    rentPeriod: 'month',
+    rent: { amountCents: '', period: 'month' },
   });
   const { control, setValue } = form;
-  const [businessName, handle, logoUri, themeId, currency, rentPeriod] = useWatch({
+  const [businessName, handle, logoUri, themeId] = useWatch({
     control,
-    name: ['businessName', 'handle', 'logoUri', 'themeId', 'currency', 'rentPeriod'],
+    name: ['businessName', 'handle', 'logoUri', 'themeId'],
   });
   const theme = getTheme(themeId);
 
   const completeSetup = useMutation({
-    mutationFn: ({
-      rentAmount,
-      rentPeriod: period,
-      ...profile
-    }: z.output<ReturnType<typeof createSetupSchema>>) =>
-      completeBusinessSetup(device, credentials, profile, { amountCents: rentAmount ?? 0, period }),
+    mutationFn: (values: SetupFormOutput) => completeBusinessSetup(device, credentials, values),
     meta: { handlesError: true },
     async onError(error) {
       if (getApiErrorCode(error) === 'handle_taken')
@@ -87,7 +66,7 @@ export function BusinessSetupScreen({ credentials }: { credentials: SignInRespon
       message: t('common.discard.message'),
       confirmLabel: t('account.settings.signOut.label'),
     });
-    if (isConfirmed) await clearCredentials(device);
+    if (isConfirmed) await signOut(device, credentials.token);
   }
 
   return (
@@ -113,19 +92,7 @@ export function BusinessSetupScreen({ credentials }: { credentials: SignInRespon
         >
           <BrandPreview businessName={businessName} handle={handle} logoUri={logoUri} />
           <NameFields />
-          <Field label={t('account.setup.theme')}>
-            <ChipRow isScrollable>
-              {THEMES.map(option => (
-                <ThemeSwatch
-                  key={option.id}
-                  theme={option}
-                  width={SWATCH_WIDTH}
-                  isSelected={option === theme}
-                  onPress={() => setValue('themeId', option.id)}
-                />
-              ))}
-            </ChipRow>
-          </Field>
+          <ThemeField themeId={themeId} onChange={id => setValue('themeId', id)} />
           <LogoField
             businessName={businessName}
             uri={logoUri}
@@ -134,22 +101,7 @@ export function BusinessSetupScreen({ credentials }: { credentials: SignInRespon
           <Section title={t('account.profile.regionSection')} />
           <RegionFields />
           <Section title={t('account.setup.rentSection')} />
-          <AmountField
-            control={control}
-            name="rentAmount"
-            currency={currency}
-            label={t('account.setup.rentAmount')}
-            hint={t('account.setup.rentHint')}
-          />
-          <ChoiceField
-            label={t('account.setup.rentPeriod')}
-            options={RENT_PERIODS.map(value => ({
-              value,
-              label: t(`account.setup.rentPeriods.${value}`),
-            }))}
-            value={rentPeriod}
-            onChange={period => setValue('rentPeriod', period)}
-          />
+          <RentFields />
         </Screen>
       </FormProvider>
     </ThemeContext>

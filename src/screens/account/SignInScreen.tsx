@@ -53,7 +53,7 @@ export function SignInScreen({ navigation }: OnboardingScreenProps<'SignIn'>) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => !requestCode.isPending && submit()}
       />
       <SignInErrorBanner error={requestCode.error} onRetry={submit} />
       {getApiErrorCode(requestCode.error) === 'too_many_codes' && (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../core/query/usePagedQuery';
-import { NotificationPermissionExplainer } from '../../features/birthdays/NotificationPermissionExplainer';
+import { NotificationPermissionExplainer } from '../../features/notifications/NotificationPermissionExplainer';
 import {
   listRequestItems,
   REQUEST_TABLES,

@@ -2,12 +2,13 @@ import type { PinnedReminder } from '@foilio/domain/entities/clientBook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
-import { NotificationPermissionExplainer } from '../../features/birthdays/NotificationPermissionExplainer';
 import { PinnedAllergyBanner } from '../../features/clients/AllergyBanner';
+import { AllergyReviewPrompt } from '../../features/clients/card/AllergyReviewPrompt';
 import { ClientActions } from '../../features/clients/card/ClientActions';
 import { ClientDetails } from '../../features/clients/card/ClientDetails';
 import { ClientOverview } from '../../features/clients/card/ClientOverview';
 import { DeleteClientDialog } from '../../features/clients/card/DeleteClientDialog';
+import { NotesSection } from '../../features/clients/card/NotesSection';
 import { PinnedReminders } from '../../features/clients/card/PinnedReminders';
 import { ReferralsSection } from '../../features/clients/card/ReferralsSection';
 import { ReminderSheet } from '../../features/clients/card/ReminderSheet';
@@ -15,16 +16,13 @@ import { UpcomingAppointments } from '../../features/clients/card/UpcomingAppoin
 import type { ClientCard } from '../../features/clients/clientCard.repository';
 import { deleteClient } from '../../features/clients/clients.repository';
 import { PostStrip } from '../../features/clients/PostStrip';
-import { SectionPlaceholder } from '../../features/clients/SectionPlaceholder';
 import { useClientCard } from '../../features/clients/useClientCard';
 import { FormulaSection } from '../../features/formulas/FormulaSection';
+import { NotificationPermissionExplainer } from '../../features/notifications/NotificationPermissionExplainer';
 import { VisitHistorySection } from '../../features/visits/VisitHistorySection';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Banner } from '../../ui/components/Banner';
-import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
 import { Section } from '../../ui/components/Section';
-import { Text } from '../../ui/components/Text';
 import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
 import { Screen } from '../../ui/layout/Screen';
@@ -45,6 +43,7 @@ function ClientCardContent({ card, navigation, onDelete }: ClientCardContentProp
 
   const closeOverlay = () => setOverlay(null);
   const editClient = () => navigation.navigate('ClientEdit', { clientId });
+  const editNotes = () => navigation.navigate('ClientEdit', { clientId, focusesNotes: true });
   const addPost = () => navigation.navigate('PostEdit', { clientId });
   const openClient = (id: string) => navigation.push('ClientCard', { clientId: id });
 
@@ -83,21 +82,7 @@ function ClientCardContent({ card, navigation, onDelete }: ClientCardContentProp
   return (
     <>
       <Screen header={header}>
-        {client.needsAllergyReview && (
-          <Banner
-            tone="warning"
-            icon="alert-circle"
-            title={t('clients.allergy.reviewTitle')}
-            message={t('clients.allergy.reviewMessage')}
-          >
-            <Button
-              label={t('clients.allergy.reviewAction')}
-              variant="secondary"
-              isSmall
-              onPress={editClient}
-            />
-          </Banner>
-        )}
+        {client.needsAllergyReview && <AllergyReviewPrompt onReview={editClient} />}
         <PinnedReminders reminders={card.reminders} onPressReminder={openReminder} />
         <ClientOverview card={card} />
         <ClientActions card={card} />
@@ -112,21 +97,9 @@ function ClientCardContent({ card, navigation, onDelete }: ClientCardContentProp
           />
         </Section>
         <ReferralsSection clients={card.referredClients} onPressClient={openClient} />
-        <Section
-          title={t('clients.card.notes')}
-          action={{
-            label: t(client.notes ? 'clients.card.editNotes' : 'clients.card.addNotes'),
-            onPress: () => navigation.navigate('ClientEdit', { clientId, focusesNotes: true }),
-          }}
-        >
-          {client.notes ? (
-            <Text selectable>{client.notes}</Text>
-          ) : (
-            <SectionPlaceholder icon="note-text-outline" message={t('clients.card.notesEmpty')} />
-          )}
-        </Section>
+        <NotesSection notes={client.notes} onEdit={editNotes} />
         <ClientDetails card={card} onEdit={editClient} onPressClient={openClient} />
-        {client.birthDay !== null && <NotificationPermissionExplainer />}
+        {client.birthDay !== null && <NotificationPermissionExplainer purpose="birthdays" />}
       </Screen>
       <ActionSheet
         title={client.name}
@@ -135,7 +108,7 @@ function ClientCardContent({ card, navigation, onDelete }: ClientCardContentProp
         onClose={closeOverlay}
       />
       <ReminderSheet
-        key={editedReminder?.id}
+        key={editedReminder ? editedReminder.id + editedReminder.updatedAt : 'new'}
         clientId={clientId}
         reminder={editedReminder}
         isVisible={overlay === 'reminder'}

@@ -1,6 +1,6 @@
 import type { Client } from '@foilio/domain/entities/clientBook';
 import { getDateParts } from '@foilio/domain/time/localDate';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBaseline } from '../../core/forms/useBaseline';
 import { useZodForm } from '../../core/forms/useZodForm';
@@ -18,18 +18,16 @@ import {
 } from '../../features/clients/clientForm';
 import { ClientPickerField } from '../../features/clients/ClientPickerField';
 import { saveClient } from '../../features/clients/clients.repository';
-import { PhoneMatchNotice } from '../../features/clients/PhoneMatchNotice';
+import { ContactFields } from '../../features/clients/ContactFields';
 import { useNotificationAccess } from '../../features/notifications/useNotificationAccess';
+import { RecordFormScreen } from '../../features/recordForms/RecordFormScreen';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Banner } from '../../ui/components/Banner';
-import { Button } from '../../ui/components/Button';
 import { Section } from '../../ui/components/Section';
 import { Text } from '../../ui/components/Text';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
-import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
-import { Screen } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
 
 interface ClientFormProps extends ScreenProps<'ClientEdit'> {
@@ -45,7 +43,6 @@ function ClientForm({ client, navigation, route }: ClientFormProps) {
     createClientFormSchema(country, getDateParts(useToday()).year),
     { ...toClientFormValues(client, country), ...(searchText && toNameOrPhone(searchText)) },
   );
-  const phoneText = useWatch({ control, name: 'phone' });
   const { field: referrerId } = useController({ control, name: 'referredByClientId' });
   const leaveForm = useDiscardGuard(formState.isDirty);
   const saving = useWriteMutation((writer, fields: ClientFormFields) =>
@@ -63,20 +60,12 @@ function ClientForm({ client, navigation, route }: ClientFormProps) {
     </Section>
   );
   return (
-    <Screen
-      header={
-        <Header
-          title={t(client ? 'clients.form.editTitle' : 'clients.form.newTitle')}
-          backIcon="close"
-        />
-      }
-      footer={
-        <Button
-          label={t('clients.form.save')}
-          isDisabled={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={handleSubmit(fields => saving.mutate(fields, { onSuccess: finishSaving }))}
-        />
-      }
+    <RecordFormScreen
+      title={t(client ? 'clients.form.editTitle' : 'clients.form.newTitle')}
+      saveLabel={t('clients.form.save')}
+      isSaving={formState.isSubmitting || saving.isPending || saving.isSuccess}
+      onSave={handleSubmit(fields => saving.mutate(fields, { onSuccess: finishSaving }))}
+      deletion={null}
     >
       {client?.needsAllergyReview && (
         <>
@@ -91,35 +80,10 @@ function ClientForm({ client, navigation, route }: ClientFormProps) {
           {allergySection}
         </>
       )}
-      <FormTextField
+      <ContactFields
         control={control}
-        name="name"
-        label={t('clients.form.name')}
-        placeholder={t('clients.form.namePlaceholder')}
-        autoFocus={!client}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t('clients.form.phone')}
-        keyboardType="phone-pad"
-        returnKeyType="next"
-      />
-      <PhoneMatchNotice
-        phoneText={phoneText}
-        excludedClientId={client?.id}
-        onPressClient={clientId => navigation.push('ClientCard', { clientId })}
-      />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('clients.form.email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
+        clientId={client?.id}
+        onPressPhoneMatch={clientId => navigation.push('ClientCard', { clientId })}
       />
       {!client?.needsAllergyReview && allergySection}
       <Section title={t('clients.form.birthday')}>
@@ -145,7 +109,7 @@ function ClientForm({ client, navigation, route }: ClientFormProps) {
           />
         </Column>
       </Section>
-    </Screen>
+    </RecordFormScreen>
   );
 }
 

@@ -11,12 +11,11 @@ import { useClientSummary } from '../../features/clients/useClientSummary';
 import { FormulaFields } from '../../features/formulas/FormulaFields';
 import { formulaFormSchema, toFormulaFormValues } from '../../features/formulas/formulaForm';
 import { saveFormula } from '../../features/formulas/formulas.repository';
+import { useFreeUsageText } from '../../features/formulas/useFreeUsageText';
+import { RecordFormScreen } from '../../features/recordForms/RecordFormScreen';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Button } from '../../ui/components/Button';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
-import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
-import { Screen } from '../../ui/layout/Screen';
 import { showToast } from '../../ui/overlays/toast';
 
 interface FormulaFormProps extends ScreenProps<'FormulaEdit'> {
@@ -27,6 +26,7 @@ function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
   const { t } = useTranslation();
   const { clientId, isDuplicate } = route.params;
   const client = useClientSummary(clientId);
+  const freeUsageText = useFreeUsageText();
   const baseline = isDuplicate ? null : formula;
   const initialValues = toFormulaFormValues(formula);
   const { control, handleSubmit, formState } = useZodForm(
@@ -58,30 +58,22 @@ function FormulaForm({ formula, navigation, route }: FormulaFormProps) {
   );
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t(baseline ? 'clients.formulas.edit' : 'clients.formulas.form.newTitle')}
-          backIcon="close"
-        />
-      }
-      footer={
-        <Button
-          label={t('clients.formulas.form.save')}
-          isDisabled={formState.isSubmitting || saving.isPending || saving.data === 'saved'}
-          onPress={submitForm}
-        />
-      }
+    <RecordFormScreen
+      title={t(baseline ? 'clients.formulas.edit' : 'clients.formulas.form.newTitle')}
+      saveLabel={t('clients.formulas.form.save')}
+      isSaving={formState.isSubmitting || saving.isPending || saving.data === 'saved'}
+      onSave={submitForm}
+      deletion={null}
     >
       {client && (
         <ClientHeading
           client={client}
-          subtitle={baseline ? t('clients.formulas.form.historyHint') : undefined}
+          subtitle={baseline ? t('clients.formulas.form.historyHint') : freeUsageText}
         />
       )}
       <AllergyBanner client={client} />
       <FormulaFields control={control} />
-    </Screen>
+    </RecordFormScreen>
   );
 }
 

@@ -1,7 +1,5 @@
-import type { Visit } from '@foilio/domain/entities/clientBook';
 import { toInstant } from '@foilio/domain/time/instant';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDevice } from '../../core/device/DeviceServices';
@@ -11,10 +9,10 @@ import { useLocalQuery } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { useToday } from '../../core/session/useNow';
 import { useFormatters, useStylist } from '../../core/session/useStylist';
-import { ClientHeading } from '../../features/clients/ClientHeading';
-import { ClientPickerField } from '../../features/clients/ClientPickerField';
 import { useClientSummary } from '../../features/clients/useClientSummary';
 import { AmountField } from '../../features/money/AmountField';
+import { DeleteVisitButton } from '../../features/visits/DeleteVisitButton';
+import { VisitClientField } from '../../features/visits/VisitClientField';
 import {
   readVisitDraft,
   VISIT_DRAFT_TABLES,
@@ -25,11 +23,10 @@ import { createVisitFormSchema, toVisitFormValues } from '../../features/visits/
 import { VisitFormulaField } from '../../features/visits/VisitFormulaField';
 import { VisitPaymentFields, VisitTotal } from '../../features/visits/VisitPaymentFields';
 import { VisitPhotosField } from '../../features/visits/VisitPhotosField';
-import { deleteVisit, saveVisit } from '../../features/visits/visits.repository';
+import { saveVisit } from '../../features/visits/visits.repository';
 import { VisitServiceFields } from '../../features/visits/VisitServiceFields';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Button } from '../../ui/components/Button';
-import { IconButton } from '../../ui/components/IconButton';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
 import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
@@ -43,37 +40,6 @@ function getTitleKey({ visit, appointment }: VisitDraft) {
   return appointment ? 'clients.visits.form.checkOutTitle' : 'clients.visits.form.newTitle';
 }
 
-function DeleteVisitButton({ visit, onDeleted }: { visit: Visit; onDeleted: () => void }) {
-  const { t } = useTranslation();
-  const deletion = useWriteMutation(writer => deleteVisit(writer, visit));
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('clients.visits.deleteTitle'),
-      message: t(
-        `clients.visits.${visit.appointmentId ? 'deleteCheckOutMessage' : 'deleteMessage'}`,
-      ),
-      confirmLabel: t('clients.visits.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deletion.mutate(undefined, {
-      onSuccess() {
-        showToast(t('clients.visits.deleted'));
-        onDeleted();
-      },
-    });
-  }
-
-  return (
-    <IconButton
-      icon="trash-can-outline"
-      label={t('clients.visits.delete')}
-      onPress={confirmDeletion}
-    />
-  );
-}
-
 interface VisitLogFormProps extends Pick<ScreenProps<'VisitLog'>, 'navigation'> {
   draft: VisitDraft;
 }
@@ -81,28 +47,20 @@ interface VisitLogFormProps extends Pick<ScreenProps<'VisitLog'>, 'navigation'> 
 function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
   const { t } = useTranslation();
   const { timeZone } = useStylist();
-  const { formatDateTime, formatPrice } = useFormatters();
+  const { formatPrice } = useFormatters();
   const { decimalSeparator } = useDevice().getLocaleSettings();
   const settings = { timeZone, decimalSeparator, today: useToday() };
   const form = useZodForm(
     createVisitFormSchema(draft.fields.date, settings),
     toVisitFormValues(draft.fields, settings),
   );
-  const { control, formState, setValue } = form;
-  const clientId = useWatch({ control, name: 'clientId' });
-  const client = useClientSummary(clientId);
+  const { control, formState } = form;
   const leaveForm = useDiscardGuard(formState.isDirty);
   const saving = useWriteMutation((writer, fields: VisitFields) =>
     saveVisit(writer, draft, fields, timeZone),
   );
   const { visit, appointment } = draft;
-
-  function changeClient(chosenClientId: string | null): void {
-    if (chosenClientId === clientId) return;
-    setValue('clientId', chosenClientId, { shouldDirty: true });
-    setValue('formulaId', null);
-    setValue('postIds', []);
-  }
+  const client = useClientSummary(appointment?.clientId);
 
   async function finishSaving({ priceChargedCents, tipCents }: VisitFields): Promise<void> {
     Keyboard.dismiss();
@@ -153,18 +111,7 @@ function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
         </Row>
       }
     >
-      {appointment ? (
-        client && <ClientHeading client={client} subtitle={formatDateTime(appointment.start)} />
-      ) : (
-        <ClientPickerField
-          label={t('clients.visits.form.client')}
-          placeholder={t('common.walkIn')}
-          clientId={clientId}
-          isOptional
-          canAddClient
-          onChange={changeClient}
-        />
-      )}
+      <VisitClientField form={form} appointment={appointment} />
       <VisitServiceFields form={form} decimalSeparator={decimalSeparator} />
       <VisitPaymentFields form={form} decimalSeparator={decimalSeparator} />
       <VisitFormulaField form={form} visit={visit} />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { ApiError } from '../../core/api/apiClient';
+import { ApiError, getApiErrorCode } from '../../core/api/apiClient';
 import { useDevice } from '../../core/device/DeviceServices';
 import { useZodForm } from '../../core/forms/useZodForm';
 import { useSession } from '../../core/session/useSession';
@@ -45,30 +45,31 @@ export function BusinessProfileScreen() {
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty || logoUri !== undefined);
 
-  const save = useMutation({
+  const saving = useMutation({
     /** Resolves to the message for a handle that the server did not accept. */
     async mutationFn(values: z.output<typeof schema>): Promise<string | null> {
       try {
         await saveProfile(session, device, baseline, values);
-        return null;
       } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        return t(
-          error.code === 'handle_taken'
-            ? 'account.profile.handleTaken'
-            : 'account.profile.handleOffline',
-        );
+        if (getApiErrorCode(error) === 'handle_taken') return t('account.profile.handleTaken');
+        if (error instanceof ApiError && error.isTransient)
+          return t('account.profile.handleOffline');
+        throw error;
       }
-    },
-    onSuccess(handleError) {
-      if (handleError)
-        return form.setError('handle', { message: handleError }, { shouldFocus: true });
       // A new handle reaches this device's copy through sync.
       void syncNow();
-      showToast(t('account.profile.saved'));
-      leaveForm();
+      return null;
     },
   });
+
+  function finishSaving(handleError: string | null): void {
+    if (handleError) {
+      form.setError('handle', { message: handleError }, { shouldFocus: true });
+      return;
+    }
+    showToast(t('account.profile.saved'));
+    leaveForm();
+  }
 
   return (
     <FormProvider {...form}>
@@ -77,8 +78,10 @@ export function BusinessProfileScreen() {
         footer={
           <Button
             label={t('common.save')}
-            isLoading={save.isPending}
-            onPress={form.handleSubmit(values => save.mutate(values))}
+            isLoading={saving.isPending}
+            onPress={form.handleSubmit(values =>
+              saving.mutate(values, { onSuccess: finishSaving }),
+            )}
           />
         }
       >

@@ -89,5 +89,8 @@ export const account = {
     prompt: 'Unlock Foilio',
     failed: 'That didn’t work. Try again, or sign in with your email.',
     useEmail: 'Sign in with email instead',
+    signOutMessage: 'This signs you out first. Everything you saved stays on this phone.',
+    signOutOffline: 'You’re offline. Signing in again needs a connection.',
+    signOut: 'Continue to sign-in',
   },
 } as const;

@@ -1,10 +1,12 @@
 import { birthdays } from './birthdays';
 import { formulas } from './formulas';
+import { notifications } from './notifications';
 import { visits } from './visits';
 
 export const clients = {
   birthdays,
   formulas,
+  notifications,
   visits,
   dates: { today: 'today', yesterday: 'yesterday' },
   allergy: {

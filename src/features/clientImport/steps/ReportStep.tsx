@@ -4,6 +4,7 @@ import { Button } from '../../../ui/components/Button';
 import { HeroCard } from '../../../ui/components/HeroCard';
 import { Header } from '../../../ui/layout/Header';
 import { Screen } from '../../../ui/layout/Screen';
+import { NotificationPermissionExplainer } from '../../notifications/NotificationPermissionExplainer';
 import type { ClientTable, ImportRows } from '../clientImport.types';
 import { ImportRowList } from './ImportRowList';
 
@@ -16,6 +17,7 @@ interface ReportStepProps {
 export function ReportStep({ source, rows, onDone }: ReportStepProps) {
   const { t } = useTranslation();
   const reviewCount = rows.clientRows.filter(row => row.client.needsAllergyReview).length;
+  const hasBirthdays = rows.clientRows.some(row => row.client.birthDay);
   return (
     <Screen
       header={<Header title={t('clientImport.report.title')} backIcon="close" />}
@@ -36,6 +38,7 @@ export function ReportStep({ source, rows, onDone }: ReportStepProps) {
             message={t('clientImport.report.allergyReviewMessage')}
           />
         )}
+        {hasBirthdays && <NotificationPermissionExplainer purpose="birthdays" />}
       </ImportRowList>
     </Screen>
   );

@@ -21,10 +21,12 @@ interface ReminderSheetProps {
 /** Closing it keeps the typed text until the sheet is given another `key`. */
 export function ReminderSheet({ clientId, reminder, isVisible, onClose }: ReminderSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset } = useZodForm(formSchema, { text: reminder?.text ?? '' });
+  const { control, handleSubmit, reset, formState } = useZodForm(formSchema, {
+    text: reminder?.text ?? '',
+  });
   const saving = useWriteMutation((writer, text: string) =>
     reminder
-      ? writer.update('pinnedReminder', reminder.id, { text })
+      ? writer.update('pinnedReminder', reminder.id, { text }, reminder)
       : writer.create('pinnedReminder', { clientId, text }),
   );
   const deletion = useWriteMutation((writer, id: string) => writer.delete('pinnedReminder', id));
@@ -56,7 +58,7 @@ export function ReminderSheet({ clientId, reminder, isVisible, onClose }: Remind
       />
       <Button
         label={t('clients.reminders.save')}
-        isDisabled={saving.isPending}
+        isDisabled={formState.isSubmitting || saving.isPending || !isVisible}
         onPress={submitForm}
       />
       {reminder && (
