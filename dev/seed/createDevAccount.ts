@@ -17,7 +17,8 @@ export const devAccountOptionsSchema = z.object({
   businessName: z.string().default('Juniper Hair'),
   themeId: z.int().default(1),
   timeZone: z.string().default('America/Chicago'),
-  plan: z.enum(['free', 'pro']).default('free'),
+  /** A lapsed account is free, and its Pro plan ended a week ago. */
+  plan: z.enum(['free', 'pro', 'lapsed']).default('free'),
   /** Fills the account with clients, appointments, posts, money and supplies. */
   hasSalonData: z.boolean().default(false),
 });
@@ -51,10 +52,14 @@ export async function createDevAccount(
     currency: 'USD',
     country: 'US',
   });
-  if (plan === 'pro') {
-    const proUntil = toInstant(dependencies.clock.getNowMs() + 365 * DAY_MS);
+  if (plan !== 'free') {
+    const isPro = plan === 'pro';
+    const proUntil = toInstant(dependencies.clock.getNowMs() + (isPro ? 365 : -7) * DAY_MS);
     await runAccountTransaction(dependencies.pool, stylist.id, transaction =>
-      updateServerRecord(transaction, 'stylist', stylist.id, { plan, proUntil }),
+      updateServerRecord(transaction, 'stylist', stylist.id, {
+        plan: isPro ? 'pro' : 'free',
+        proUntil,
+      }),
     );
   }
   if (hasSalonData) await seedSalon(dependencies, stylist);

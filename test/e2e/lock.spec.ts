@@ -1,4 +1,4 @@
-import { backgroundApp, enableLock, openSettings } from './support/accountFlows';
+import { backgroundApp, enableLock, openSettings, signIn } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
 import { createAccount } from './support/serverApi';
 
@@ -49,6 +49,29 @@ test('covers an open dialog', async ({ phone }) => {
   await backgroundApp(phone, TWO_MINUTES_MS);
   await expect(phone.page.getByRole('dialog').getByText('Foilio is locked')).toBeVisible();
   await expect(phone.getText('Sign out?')).toBeHidden();
+});
+
+test('opens the locked book after signing in again by email', async ({ phone }) => {
+  const account = await createAccount();
+  await phone.launch(account);
+  await enableLock(phone);
+  await phone.changeSettings({ acceptsBiometrics: false });
+  await backgroundApp(phone, TWO_MINUTES_MS);
+
+  await phone.tap('Sign in with email instead');
+  await phone.tap('Continue to sign-in');
+  await signIn(phone, account.email);
+
+  await expect(phone.page.getByRole('tab', { name: 'Clients' })).toBeVisible();
+});
+
+test('does not sign out from the lock while offline', async ({ phone }) => {
+  await phone.launch(await createAccount());
+  await enableLock(phone);
+  await phone.changeSettings({ acceptsBiometrics: false, isOnline: false });
+  await backgroundApp(phone, TWO_MINUTES_MS);
+  await phone.tap('Sign in with email instead');
+  await expect(phone.getButton('Continue to sign-in')).toBeDisabled();
 });
 
 test('disables the toggle without biometrics', async ({ phone }) => {

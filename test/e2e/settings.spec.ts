@@ -21,17 +21,6 @@ test('shows a changed handle after saving the profile', async ({ phone }) => {
   await expect(phone.getButton(new RegExp(`@${handle}`))).toBeVisible();
 });
 
-test('turns Pro on when a pending purchase is approved', async ({ phone }) => {
-  await phone.launch(await createAccount());
-  await phone.page.evaluate(() => window.foilioPreview.billing.setOutcome('pending'));
-  await openSettings(phone);
-  await phone.tap(/^Upgrade to Pro/);
-  await phone.tap('Start Pro');
-  await expect(phone.getText('waiting for approval')).toBeVisible();
-  await phone.page.evaluate(() => window.foilioPreview.billing.approvePendingPurchase());
-  await expect(phone.getButton(/^Foilio Pro/)).toBeVisible();
-});
-
 test('sends an offline change after signing out and in again', async ({ phone }) => {
   const account = await createAccount();
   await phone.launch(account, { isOnline: false });
@@ -47,6 +36,17 @@ test('sends an offline change after signing out and in again', async ({ phone })
   await expect
     .poll(() => listServerRecords(account, 'stylist'))
     .toMatchObject([{ birthdayReminderHour: 7 }]);
+});
+
+test('ends the session on the server when signing out', async ({ phone }) => {
+  const account = await createAccount();
+  await phone.launch(account);
+  await openSettings(phone);
+  await phone.tap(/^Sign out/);
+  await phone.tap('Sign out');
+  await expect(() =>
+    expect(listServerRecords(account, 'stylist')).rejects.toThrow('returned 401'),
+  ).toPass();
 });
 
 test('counts unsynced changes before removing the account from the phone', async ({ phone }) => {

@@ -5,7 +5,7 @@ import {
   openSettings,
   requestCode,
 } from '../e2e/support/accountFlows';
-import { createAccount } from '../e2e/support/serverApi';
+import { createAccount, getServerUrl } from '../e2e/support/serverApi';
 import { test } from './fixtures';
 
 test('sign-in and setup', async ({ phone, capture }) => {
@@ -55,6 +55,8 @@ test('settings', async ({ phone, capture, themeId }) => {
   await phone.changeSettings({ acceptsBiometrics: false });
   await backgroundApp(phone, 120_000);
   await capture('lock');
+  await phone.tap('Sign in with email instead');
+  await capture('lock-sign-out');
 });
 
 test('upsell', async ({ phone, capture, themeId }) => {
@@ -70,3 +72,32 @@ test('upsell', async ({ phone, capture, themeId }) => {
   await phone.changeSettings({ isOnline: false });
   await capture('upsell-offline');
 });
+
+test('a lapsed plan that is restored', async ({ phone, capture, themeId }) => {
+  const account = await createAccount({ themeId, plan: 'lapsed' });
+  await phone.launch(account);
+  await openSettings(phone);
+  await phone.tap(/^Upgrade to Pro/);
+  await capture('upsell-lapsed');
+  await phone.tap('Restore purchase');
+  await capture('upsell-nothing-to-restore');
+  await phone.page.evaluate(id => window.foilioPreview.billing.purchase(id), account.stylist.id);
+  await phone.tap('Restore purchase');
+  await phone.getText('Pro is restored').waitFor();
+  await capture('upsell-restored');
+});
+
+for (const [name, path] of [
+  ['session-ended', '/auth/session'],
+  ['deleted-elsewhere', '/account'],
+]) {
+  test(`sign-in after DELETE ${path}`, async ({ phone, capture, request }) => {
+    const account = await createAccount();
+    await phone.launch(account);
+    const headers = { authorization: `Bearer ${account.token}` };
+    await request.delete(getServerUrl(path), { headers });
+    await phone.sync();
+    await phone.getField('Email').waitFor();
+    await capture(`sign-in-${name}`);
+  });
+}

@@ -1,3 +1,4 @@
+import { setNotificationAccess } from '../e2e/support/clientFlows';
 import type { Phone } from '../e2e/support/Phone';
 import { createAccount, pushRecord } from '../e2e/support/serverApi';
 import { test } from './fixtures';
@@ -123,6 +124,12 @@ test('long content and denied notifications', async ({ phone, capture, themeId }
   await phone.tap('Start timer');
   await scrollTo(phone, 'Open Settings', 'end');
   await capture('timer-denied');
+  await setNotificationAccess(phone, { permission: 'granted', allowsExactAlarms: false });
+  await scrollTo(phone, 'Allow alarms', 'end');
+  await capture('timer-inexact');
+  await phone.tap('Add formula');
+  await capture('formula-new');
+  await phone.tap('Close');
   await phone.tap('Back');
   await openClientCard(phone, 'Noor');
   await capture('review-prompt');
