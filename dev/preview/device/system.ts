@@ -40,15 +40,26 @@ export function simulateAirplaneMode(): void {
   };
 }
 
+/** A browser has no currency setting. Other countries get US dollars. */
+const CURRENCIES_BY_COUNTRY: Record<string, string> = {
+  AU: 'AUD',
+  CA: 'CAD',
+  DE: 'EUR',
+  FR: 'EUR',
+  GB: 'GBP',
+};
+
 export function getPreviewLocaleSettings(): LocaleSettings {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const decimalSeparator = (1.5).toLocaleString().charAt(1);
+  const { timeZone, hour12 } = new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  const country = new Intl.Locale(navigator.language).maximize().region ?? 'US';
   return {
-    country: 'US',
-    currency: 'USD',
+    country,
+    currency: CURRENCIES_BY_COUNTRY[country] ?? 'USD',
     timeZone,
-    uses24HourClock: false,
-    weekStartsOn: 0,
-    decimalSeparator,
+    uses24HourClock: !hour12,
+    weekStartsOn: country === 'US' ? 0 : 1,
+    decimalSeparator: (1.5).toLocaleString().charAt(1),
   };
 }
