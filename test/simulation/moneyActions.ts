@@ -6,6 +6,7 @@ import {
 import { saveRentRate } from '../../src/features/rent/rent.repository';
 import {
   createSupply,
+  deleteSupply,
   findSupply,
   setStockCount,
   stepStock,
@@ -87,5 +88,7 @@ export const MONEY_ACTIONS = {
   countStock: createRecordAction('supplyItem', ({ session, choice }, { id }) =>
     session.write(writer => setStockCount(writer, id, choice % 5)),
   ),
-  deleteSupply: createDeleteAction('supplyItem'),
+  deleteSupply: createRecordAction('supplyItem', ({ session }, { id }) =>
+    session.write(writer => deleteSupply(writer, id)),
+  ),
 };

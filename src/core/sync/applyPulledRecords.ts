@@ -44,10 +44,9 @@ export async function applyPulledRecords(
   const deletedRecords = records.filter(record => record.deleted);
   await keepOverriddenCopies(transaction, deletedRecords, [...sentOps, ...unsentOps]);
 
-  const changedEntities = [...new Set(records.map(record => record.entity))].filter(entity =>
-    // A newer server can send entities that this version has no table for.
-    ENTITY_NAMES.includes(entity),
-  );
+  // This order puts a parent before its children, and skips entities of a newer server.
+  const pulledEntities = new Set(records.map(record => record.entity));
+  const changedEntities = ENTITY_NAMES.filter(entity => pulledEntities.has(entity));
   for (const entity of changedEntities) {
     const opsByRecordId = groupOpsByRecordId(unsentOps.filter(op => op.entity === entity));
     const liveRecords = records

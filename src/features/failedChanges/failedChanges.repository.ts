@@ -9,6 +9,7 @@ import { findCopy, findPaymentCopy } from '../../core/sync/overriddenCopies';
 import { addPendingReload } from '../../core/sync/pendingReloads';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
 import { deleteClient } from '../clients/clients.repository';
+import { deleteSupply } from '../supplies/supplies.repository';
 import { FAILED_RECORDS_SQL } from '../sync/syncSummary.repository';
 import { deleteVisit } from '../visits/visits.repository';
 
@@ -83,6 +84,7 @@ async function deleteCreatedRecord(writer: RecordWriter, change: FailedChange): 
   if (change.entity === 'client') {
     return deleteClient(writer, change.id, { unpublishesPosts: false });
   }
+  if (change.entity === 'supplyItem') return deleteSupply(writer, change.id);
   const visitId = change.entity === 'payment' ? change.fields.visitId : change.id;
   const visit = visitId ? await findRecord(writer, 'visit', visitId) : null;
   return visit ? deleteVisit(writer, visit) : writer.delete(change.entity, change.id);

@@ -93,7 +93,7 @@ async function restoreVisit(
   return visitId;
 }
 
-/** Adjustments outlive their item, so its stock is still known. */
+/** The `supplyStock` row outlives its item, so the quantity is still known. */
 async function restoreSupply(
   writer: RecordWriter,
   previousId: string,

@@ -39,9 +39,7 @@ export function SyncStatusCard({ status }: { status: SyncStatus }) {
   function formatSyncTime(instant: Instant): string {
     const date = toLocalDate(instant, timeZone);
     const time = formatTime(instant);
-    return date === today
-      ? t('sync.todayAt', { time })
-      : t('sync.dateAt', { date: formatShortDate(date, today), time });
+    return date === today ? time : t('sync.dateAt', { date: formatShortDate(date, today), time });
   }
 
   return (

@@ -3,7 +3,6 @@ export const sync = {
   syncNow: 'Sync now',
   lastSynced: 'Last synced',
   never: 'Not yet',
-  todayAt: 'Today, {{time}}',
   dateAt: '{{date}}, {{time}}',
   waiting: 'Waiting to send',
   noChanges: 'Nothing',

@@ -1,7 +1,7 @@
 import { TEST_NOW } from '../../../../test/support/testClock';
 import { openTestDevice, synchronizeInOrder } from '../../../../test/support/testDevices';
 import { startTestServer } from '../../../../test/support/testServer';
-import { createSupply, listSupplies } from '../../supplies/supplies.repository';
+import { createSupply, deleteSupply, listSupplies } from '../../supplies/supplies.repository';
 import { readVisitDraft } from '../../visits/visitDraft';
 import { deleteVisit, saveVisit } from '../../visits/visits.repository';
 import { discardFailedChange, listFailedChanges } from '../failedChanges.repository';
@@ -182,7 +182,10 @@ it('restores a supply with its stock', async () => {
   const id = await device.write(writer =>
     createSupply(writer, { name: '6N', category: 'color', unit: 'tube', quantity: 7 }),
   );
-  await overrideEdit('supplyItem', id, { brand: 'Wella' });
+  await synchronizeInOrder(device, otherDevice);
+  await device.update('supplyItem', id, { brand: 'Wella' });
+  await otherDevice.write(writer => deleteSupply(writer, id));
+  await synchronizeInOrder(otherDevice, device);
   await restore('supplyItem', id);
   expect(await listSupplies(otherDevice.database)).toMatchObject([{ brand: 'Wella', quantity: 7 }]);
 });
