@@ -14,10 +14,7 @@ export interface PdfDocument {
   pageSize: ImageSize;
   /** Emitted unescaped, so it must not contain user text. */
   css: string;
-  /**
-   * Each becomes one `section.page`, a positioned box without margins that clips its overflow.
-   * Web views differ in their print scale, so lay a page out in percentages or leave 10% free.
-   */
+  /** Each becomes one `section.page`: a positioned box of `pageSize` that clips its overflow. */
   pages: readonly SafeHtml[];
 }
 
@@ -30,11 +27,13 @@ export function buildPdfHtml(
   { title, pageSize, css, pages }: PdfDocument,
   fontFaceCss: string,
 ): string {
+  // WebKit prints 1.25 CSS pixels a point and Chromium 1.33. Both shrink a wider document to the
+  // paper, so `min-width` gives them the same scale. iOS also enlarges small text by default.
   const baseCss = `
     @page { size: ${pageSize.width}pt ${pageSize.height}pt; margin: 0; }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-    body { font-family: Inter, sans-serif; }
+    body { min-width: ${pageSize.width}pt; font-family: Inter, sans-serif; -webkit-text-size-adjust: none; }
     h1, h2 { font-family: Fraunces, serif; font-weight: 600; }
     .page {
       position: relative; width: 100%; overflow: hidden; page-break-inside: avoid;

@@ -51,7 +51,7 @@ function renderPost({ caption, tags, beforeImage, afterImage }: LookbookPost): S
       ${beforeImage && html`<figcaption>${i18n.t(`portfolio.photo.${side}`)}</figcaption>`}
     </figure>`;
   return html`<article>
-    <div class="photos">
+    <div class="${beforeImage ? 'photos' : 'photos after-only'}">
       ${beforeImage && renderPhoto(beforeImage, 'before')} ${renderPhoto(afterImage, 'after')}
     </div>
     <h2 class="${isCaptionTitle(caption) ? 'clamped' : 'clamped long-caption'}">${caption}</h2>

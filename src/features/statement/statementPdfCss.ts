@@ -4,7 +4,7 @@ export function buildStatementCss(colors: ThemeColors): string {
   return `
     .page { padding: 36pt 40pt; color: ${colors.text}; font-size: 9pt; line-height: 1.35; }
     header { padding-bottom: 12pt; border-bottom: 1.5pt solid ${colors.accent}; }
-    h1 { max-height: 2.4em; overflow: hidden; font-size: 22pt; line-height: 1.2; overflow-wrap: anywhere; }
+    h1 { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; font-size: 22pt; line-height: 1.2; overflow-wrap: anywhere; }
     h2 { margin: 14pt 0 4pt; font-size: 13pt; }
     h2:first-child { margin-top: 0; }
     .overline { font-size: 7.5pt; font-weight: 600; letter-spacing: 0.8pt; text-transform: uppercase; }
