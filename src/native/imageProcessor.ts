@@ -9,6 +9,7 @@ import type {
   ImageFile,
   ImageProcessor,
   ImageSize,
+  ImageTransformOptions,
 } from '../core/device/media.types';
 
 function roundAndClamp(value: number, minimum: number, maximum: number): number {
@@ -48,16 +49,24 @@ export async function transformImage(
   }
 }
 
+function encodeImage(
+  uri: string,
+  { crop, maxWidth }: ImageTransformOptions,
+  saveOptions: SaveOptions,
+): Promise<ImageFile> {
+  return transformImage(
+    uri,
+    (context, uprightSize) => {
+      const clampedCrop = crop && clampCrop(crop, uprightSize);
+      if (clampedCrop) context.crop(clampedCrop);
+      if ((clampedCrop ?? uprightSize).width > maxWidth) context.resize({ width: maxWidth });
+    },
+    saveOptions,
+  );
+}
+
 export const imageProcessor: ImageProcessor = {
-  encodeJpeg(uri, { crop, maxWidth, quality }) {
-    return transformImage(
-      uri,
-      (context, uprightSize) => {
-        const clampedCrop = crop && clampCrop(crop, uprightSize);
-        if (clampedCrop) context.crop(clampedCrop);
-        if ((clampedCrop ?? uprightSize).width > maxWidth) context.resize({ width: maxWidth });
-      },
-      { format: SaveFormat.JPEG, compress: quality },
-    );
-  },
+  encodeJpeg: (uri, options) =>
+    encodeImage(uri, options, { format: SaveFormat.JPEG, compress: options.quality }),
+  encodePng: (uri, options) => encodeImage(uri, options, { format: SaveFormat.PNG }),
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { createImage } from '../support/photoUpload';
 import { expect, test } from './support/fixtures';
-import { addPost, pushPublishedPost, takePhoto } from './support/posts';
+import { addPost, chooseFromLibrary, pushPublishedPost, takePhoto } from './support/posts';
 import { createAccount, getServerUrl, listServerRecords, pushRecord } from './support/serverApi';
 
 async function listPublicPosts(account) {
@@ -123,9 +123,7 @@ test('a rotated library photo is cropped upright to where it was dragged', async
   await openPortfolio(phone, account);
   await phone.tap('Add post');
   await phone.tap('Add after photo');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose from library');
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFromLibrary(phone, buffer);
   await phone.page.getByTestId('crop-frame').hover({ position: { x: 100, y: 10 } });
   await phone.page.mouse.down();
   await phone.page.mouse.move(120, 700, { steps: 20 });

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import type { ImageProcessor } from '../../src/core/device/media.types';
 import type { FileStorage } from '../../src/core/device/storage.types';
 
-/** In-memory files and a real JPEG encoder. A file's URI is its path. */
+/** In-memory files and a real image encoder. A file's URI is its path. */
 export function createFakePhotoDevice(serverUrl = 'http://127.0.0.1:0') {
   const contentByPath = new Map<string, Buffer>();
 
@@ -57,14 +57,17 @@ export function createFakePhotoDevice(serverUrl = 'http://127.0.0.1:0') {
     },
   };
 
+  async function encodeImage(uri: string, maxWidth: number, format: 'jpeg' | 'png') {
+    const { data, info } = await sharp(readContent(uri))
+      .resize({ width: maxWidth, withoutEnlargement: true })
+      .toFormat(format)
+      .toBuffer({ resolveWithObject: true });
+    return { uri: writeTemporaryFile(data), width: info.width, height: info.height };
+  }
+
   const imageProcessor: ImageProcessor = {
-    async encodeJpeg(uri, { maxWidth }) {
-      const { data, info } = await sharp(readContent(uri))
-        .resize({ width: maxWidth, withoutEnlargement: true })
-        .jpeg()
-        .toBuffer({ resolveWithObject: true });
-      return { uri: writeTemporaryFile(data), width: info.width, height: info.height };
-    },
+    encodeJpeg: (uri, { maxWidth }) => encodeImage(uri, maxWidth, 'jpeg'),
+    encodePng: (uri, { maxWidth }) => encodeImage(uri, maxWidth, 'png'),
   };
 
   return {

@@ -3,7 +3,9 @@ import frauncesUrl from '../../../src/assets/fonts/Fraunces-SemiBold.ttf?url';
 import interRegularUrl from '../../../src/assets/fonts/Inter-Regular.ttf?url';
 import interSemiboldUrl from '../../../src/assets/fonts/Inter-SemiBold.ttf?url';
 import type {
+  ImageFile,
   ImageProcessor,
+  ImageTransformOptions,
   PdfRenderer,
   ViewCapture,
 } from '../../../src/core/device/media.types';
@@ -15,22 +17,26 @@ const PDF_FONTS = [
   { family: 'Inter', weight: 600, url: interSemiboldUrl },
 ];
 
+async function encodeImage(
+  uri: string,
+  { crop, maxWidth }: ImageTransformOptions,
+  encodeOptions: ImageEncodeOptions,
+): Promise<ImageFile> {
+  const bitmap = await createImageBitmap(await fetchBlob(uri));
+  const area = crop ?? { originX: 0, originY: 0, width: bitmap.width, height: bitmap.height };
+  const width = Math.round(Math.min(area.width, maxWidth));
+  const height = Math.round((area.height * width) / area.width);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas
+    .getContext('2d')
+    ?.drawImage(bitmap, area.originX, area.originY, area.width, area.height, 0, 0, width, height);
+  return { uri: URL.createObjectURL(await canvas.convertToBlob(encodeOptions)), width, height };
+}
+
 export const previewImageProcessor: ImageProcessor = {
-  async encodeJpeg(uri, { crop, maxWidth, quality }) {
-    const bitmap = await createImageBitmap(await fetchBlob(uri));
-    const area = crop ?? { originX: 0, originY: 0, width: bitmap.width, height: bitmap.height };
-    const width = Math.round(Math.min(area.width, maxWidth));
-    const height = Math.round((area.height * width) / area.width);
-    const canvas = new OffscreenCanvas(width, height);
-    canvas
-      .getContext('2d')
-      ?.drawImage(bitmap, area.originX, area.originY, area.width, area.height, 0, 0, width, height);
-    return {
-      uri: URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality })),
-      width,
-      height,
-    };
-  },
+  encodeJpeg: (uri, options) =>
+    encodeImage(uri, options, { type: 'image/jpeg', quality: options.quality }),
+  encodePng: (uri, options) => encodeImage(uri, options, { type: 'image/png' }),
 };
 
 export const previewViewCapture: ViewCapture = {

@@ -27,18 +27,23 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
 }
 
-export interface ImageEncodeOptions {
+export interface ImageTransformOptions {
   /** In pixels of the upright image. It is clamped to the image's bounds. */
   crop?: CropRectangle;
   /** Scales down, keeping the aspect ratio. A narrower image keeps its size. */
   maxWidth: number;
+}
+
+export interface JpegOptions extends ImageTransformOptions {
   /** From 0 to 1. */
   quality: number;
 }
 
 export interface ImageProcessor {
   /** Writes an upright JPEG without metadata to a temporary file. */
-  encodeJpeg(uri: string, options: ImageEncodeOptions): Promise<ImageFile>;
+  encodeJpeg(uri: string, options: JpegOptions): Promise<ImageFile>;
+  /** Like `encodeJpeg`, and keeps transparent pixels, which a JPEG can turn black. */
+  encodePng(uri: string, options: ImageTransformOptions): Promise<ImageFile>;
 }
 
 export interface ViewCapture {

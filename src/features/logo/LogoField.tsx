@@ -10,9 +10,10 @@ import { Column } from '../../ui/layout/Stacks';
 import type { SheetAction } from '../../ui/overlays/ActionSheet';
 import { spacing } from '../../ui/tokens';
 import { PhotoInput } from '../photos/PhotoInput';
+import { LogoCropper } from './LogoCropper';
 
 export const LOGO_FIELD_SIZE = 72;
-const LOGO_WIDTH_PX = 540;
+const WORKING_COPY_OPTIONS = { maxWidth: 1620 };
 
 interface LogoFieldProps {
   businessName: string;
@@ -25,7 +26,7 @@ interface LogoFieldProps {
 
 export function LogoField({ businessName, uri, onChange, currentLogo }: LogoFieldProps) {
   const { t } = useTranslation();
-  const { Image } = useDevice().components;
+  const { components, imageProcessor } = useDevice();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const showsCurrentLogo = uri === undefined && Boolean(currentLogo);
   const hasLogo = showsCurrentLogo || Boolean(uri);
@@ -44,7 +45,7 @@ export function LogoField({ businessName, uri, onChange, currentLogo }: LogoFiel
     }
     return (
       <Avatar name={businessName} size={LOGO_FIELD_SIZE}>
-        {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
+        {uri ? <components.Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
       </Avatar>
     );
   }
@@ -66,8 +67,8 @@ export function LogoField({ businessName, uri, onChange, currentLogo }: LogoFiel
         title={t('portfolio.logo.title')}
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        aspectRatio={1}
-        maxWidth={LOGO_WIDTH_PX}
+        createWorkingCopy={pickedUri => imageProcessor.encodePng(pickedUri, WORKING_COPY_OPTIONS)}
+        Cropper={LogoCropper}
         onPhoto={onChange}
         extraActions={hasLogo ? [removeAction] : []}
       />

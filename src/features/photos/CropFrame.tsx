@@ -1,34 +1,48 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useDevice } from '../../core/device/DeviceServices';
-import type { ImageFile, ImageSize } from '../../core/device/media.types';
-import { overlayColors, radii } from '../../ui/tokens';
-import { applyCropChange, getCoverScale, type CropTransform } from './cropGeometry';
+import { radii } from '../../ui/tokens';
+import {
+  applyCropChange,
+  getCoverScale,
+  type CropBounds,
+  type CropTransform,
+} from './cropGeometry';
 
-const GUIDE_POSITIONS = ['33.3%', '66.6%'] as const;
+export interface CropFrameOptions {
+  /** Drawn over the image. */
+  guides: ReactNode;
+  /** Drawn behind the image. */
+  backgroundColor?: string;
+  /** The view with the background and the image, without the guides and the rounded corners. */
+  captureRef?: Ref<View>;
+}
 
-interface CropFrameProps {
-  image: ImageFile;
-  frame: ImageSize;
+interface CropFrameProps extends CropFrameOptions {
+  uri: string;
+  bounds: CropBounds;
   transform: SharedValue<CropTransform>;
 }
 
-/** The image behind a fixed frame, with pinch to zoom and drag to move. */
-export function CropFrame({ image, frame, transform }: CropFrameProps) {
-  const { Image } = useDevice().components;
+/**
+ * The image behind a fixed frame, with pinch to zoom and drag to move. It is React Native's own
+ * Image, because Android cannot capture the hardware bitmaps of the app's cached image component.
+ */
+export function CropFrame(props: CropFrameProps) {
+  const { uri, bounds, transform, guides, backgroundColor, captureRef } = props;
+  const { image, frame } = bounds;
   const coverScale = getCoverScale(image, frame);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
     'worklet';
-    transform.set(applyCropChange(transform.get(), { zoomFactor: scaleChange }, image, frame));
+    transform.set(applyCropChange(transform.get(), { zoomFactor: scaleChange }, bounds));
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       'worklet';
-      const change = { deltaX: changeX, deltaY: changeY };
-      transform.set(applyCropChange(transform.get(), change, image, frame));
+      transform.set(applyCropChange(transform.get(), { deltaX: changeX, deltaY: changeY }, bounds));
     });
   const transformStyle = useAnimatedStyle(() => {
     const { zoom, offsetX, offsetY } = transform.get();
@@ -38,32 +52,22 @@ export function CropFrame({ image, frame, transform }: CropFrameProps) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
       <View collapsable={false} testID="crop-frame" style={[styles.frame, frame]}>
-        <Animated.View style={[styles.image, transformStyle]}>
-          <Image
-            source={{ uri: image.uri }}
-            style={{ width: image.width * coverScale, height: image.height * coverScale }}
-          />
-        </Animated.View>
-        {GUIDE_POSITIONS.map(position => (
-          <View key={position} style={StyleSheet.absoluteFill}>
-            <View style={[styles.guide, styles.verticalGuide, { left: position }]} />
-            <View style={[styles.guide, styles.horizontalGuide, { top: position }]} />
-          </View>
-        ))}
+        <View ref={captureRef} collapsable={false} style={[styles.canvas, { backgroundColor }]}>
+          <Animated.View style={transformStyle}>
+            <Image
+              source={{ uri }}
+              fadeDuration={0}
+              style={{ width: image.width * coverScale, height: image.height * coverScale }}
+            />
+          </Animated.View>
+        </View>
+        {guides}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.photo,
-  },
-  image: { pointerEvents: 'none' },
-  guide: { position: 'absolute', opacity: 0.45, backgroundColor: overlayColors.onScrim },
-  verticalGuide: { width: 1, height: '100%' },
-  horizontalGuide: { width: '100%', height: 1 },
+  frame: { overflow: 'hidden', borderRadius: radii.photo, pointerEvents: 'box-only' },
+  canvas: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -1,17 +1,14 @@
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDiskFullError } from '../../core/database/Database';
 import { useDevice } from '../../core/device/DeviceServices';
-import type { CropRectangle, ImageFile, PhotoSource } from '../../core/device/media.types';
+import type { ImageFile, PhotoSource } from '../../core/device/media.types';
 import { Banner } from '../../ui/components/Banner';
 import { PermissionExplainer } from '../../ui/components/PermissionExplainer';
 import { ActionSheet, type SheetAction } from '../../ui/overlays/ActionSheet';
 import { AppModal } from '../../ui/overlays/AppModal';
-import { PhotoCropper } from './PhotoCropper';
+import type { CropperProps } from './CropEditor';
 
-/** Makes the picked photo upright and bounds its memory, with enough pixels left to zoom. */
-const WORKING_COPY_OPTIONS = { maxWidth: 3200, quality: 0.95 };
-const CROPPED_QUALITY = 0.88;
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-multiple-outline' } as const;
 
 type PhotoInputState =
@@ -25,18 +22,19 @@ interface PhotoInputProps {
   /** Whether the sheet with the photo sources is open. */
   isVisible: boolean;
   onClose: () => void;
-  aspectRatio: number;
-  maxWidth: number;
+  /** Returns an upright copy of the picked image that is small enough to crop in memory. */
+  createWorkingCopy: (uri: string) => Promise<ImageFile>;
+  Cropper: ComponentType<CropperProps>;
   /** Receives a temporary JPEG without metadata. */
   onPhoto: (uri: string) => void | Promise<void>;
-  extraActions?: SheetAction[];
+  extraActions: SheetAction[];
 }
 
 /** Picks and crops a photo. Its progress and errors render in place. It needs no session. */
 export function PhotoInput(props: PhotoInputProps) {
-  const { title, isVisible, onClose, aspectRatio, maxWidth, onPhoto, extraActions = [] } = props;
+  const { title, isVisible, onClose, createWorkingCopy, Cropper, onPhoto, extraActions } = props;
   const { t } = useTranslation();
-  const { photoPicker, imageProcessor } = useDevice();
+  const { photoPicker } = useDevice();
   const [state, setState] = useState<PhotoInputState>({ step: 'idle' });
 
   function showFailure(error: Error): void {
@@ -53,14 +51,12 @@ export function PhotoInput(props: PhotoInputProps) {
     }
     if (result.status !== 'picked') return;
     setState({ step: 'preparing' });
-    const image = await imageProcessor.encodeJpeg(result.uri, WORKING_COPY_OPTIONS);
-    setState({ step: 'cropping', image });
+    setState({ step: 'cropping', image: await createWorkingCopy(result.uri) });
   }
 
-  async function saveCrop(image: ImageFile, crop: CropRectangle): Promise<void> {
+  async function saveCrop(image: ImageFile, encodeCrop: () => Promise<ImageFile>): Promise<void> {
     setState({ step: 'saving', image });
-    const options = { crop, maxWidth, quality: CROPPED_QUALITY };
-    await onPhoto((await imageProcessor.encodeJpeg(image.uri, options)).uri);
+    await onPhoto((await encodeCrop()).uri);
     setState({ step: 'idle' });
   }
 
@@ -94,12 +90,11 @@ export function PhotoInput(props: PhotoInputProps) {
       />
       <AppModal isVisible={'image' in state} onClose={cancelCrop}>
         {'image' in state && (
-          <PhotoCropper
+          <Cropper
             title={title}
             image={state.image}
-            aspectRatio={aspectRatio}
             isSaving={state.step === 'saving'}
-            onConfirm={crop => void saveCrop(state.image, crop).catch(showFailure)}
+            onConfirm={encodeCrop => void saveCrop(state.image, encodeCrop).catch(showFailure)}
             onCancel={cancelCrop}
           />
         )}

@@ -9,7 +9,12 @@ export interface CropTransform {
   offsetY: number;
 }
 
-export const INITIAL_CROP_TRANSFORM: CropTransform = { zoom: 1, offsetX: 0, offsetY: 0 };
+export interface CropBounds {
+  image: ImageSize;
+  frame: ImageSize;
+  /** Below 1, the image can leave part of the frame empty. */
+  minZoom: number;
+}
 
 function clamp(value: number, minimum: number, maximum: number): number {
   'worklet';
@@ -22,25 +27,33 @@ export function getCoverScale(image: ImageSize, frame: ImageSize): number {
   return Math.max(frame.width / image.width, frame.height / image.height);
 }
 
-export interface CropChange {
+/** The zoom at which the image's corners touch the circle that is inscribed in a square frame. */
+export function getCircleFitZoom({ width, height }: ImageSize): number {
+  return Math.min(width, height) / Math.hypot(width, height);
+}
+
+interface CropChange {
   zoomFactor?: number;
   deltaX?: number;
   deltaY?: number;
 }
 
-/** Zooms around the frame's center, then moves. The image always covers the frame. */
+/**
+ * Zooms around the frame's center, then moves. On each axis, the smaller of the image and the frame
+ * stays inside the other.
+ */
 export function applyCropChange(
   transform: CropTransform,
   change: CropChange,
-  image: ImageSize,
-  frame: ImageSize,
+  bounds: CropBounds,
 ): CropTransform {
   'worklet';
-  const zoom = clamp(transform.zoom * (change.zoomFactor ?? 1), 1, MAX_ZOOM);
+  const { image, frame, minZoom } = bounds;
+  const zoom = clamp(transform.zoom * (change.zoomFactor ?? 1), minZoom, MAX_ZOOM);
   const zoomRatio = zoom / transform.zoom;
   const scale = getCoverScale(image, frame) * zoom;
-  const maxOffsetX = (image.width * scale - frame.width) / 2;
-  const maxOffsetY = (image.height * scale - frame.height) / 2;
+  const maxOffsetX = Math.abs(image.width * scale - frame.width) / 2;
+  const maxOffsetY = Math.abs(image.height * scale - frame.height) / 2;
   return {
     zoom,
     offsetX: clamp(transform.offsetX * zoomRatio + (change.deltaX ?? 0), -maxOffsetX, maxOffsetX),

@@ -22,9 +22,10 @@ import {
 } from '../photos/photoReference';
 import { PostPhoto } from '../photos/PostPhoto';
 import { NO_PHOTO } from './postForm';
+import { PostPhotoCropper } from './PostPhotoCropper';
 
-/** Tall enough to fill a 1080 × 1920 story. */
-const PHOTO_WIDTH_PX = 1536;
+/** Leaves enough pixels to zoom. */
+const WORKING_COPY_OPTIONS = { maxWidth: 3200, quality: 0.95 };
 
 interface PhotoSlotProps {
   side: PhotoSide;
@@ -124,8 +125,8 @@ export function PhotoPairField({ photos, error, onChange }: PhotoPairFieldProps)
         title={t(`portfolio.photo.${activeSide}Title`)}
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        aspectRatio={POST_PHOTO_ASPECT_RATIO}
-        maxWidth={PHOTO_WIDTH_PX}
+        createWorkingCopy={uri => device.imageProcessor.encodeJpeg(uri, WORKING_COPY_OPTIONS)}
+        Cropper={PostPhotoCropper}
         onPhoto={addPhoto}
         extraActions={activeSide === 'before' && photos.before.photoId ? [removeAction] : []}
       />

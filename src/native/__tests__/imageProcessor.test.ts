@@ -14,6 +14,11 @@ test('encodes a JPEG at the requested quality', async () => {
   expect(renderedImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
 });
 
+test('encodes a PNG', async () => {
+  await imageProcessor.encodePng('file:///logo.png', { maxWidth: 1600 });
+  expect(renderedImage.saveAsync).toHaveBeenCalledWith({ format: 'png' });
+});
+
 test('scales a wider image down to maxWidth', async () => {
   await encodePhoto();
   expect(context.resize).toHaveBeenCalledWith({ width: 1600 });

@@ -17,6 +17,13 @@ export async function takePhoto(phone: Phone, side: 'before' | 'after'): Promise
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 }
 
+/** Picks `content` from the library, in the open sheet of photo sources. */
+export async function chooseFromLibrary(phone: Phone, content: Buffer): Promise<void> {
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose from library');
+  await (await fileChooser).setFiles({ name: 'image', mimeType: 'image/*', buffer: content });
+}
+
 /** Adds a post with an after photo, starting and ending on the Portfolio tab. */
 export async function addPost(phone: Phone, caption: string, visibility: 'public' | 'private') {
   await phone.tap('Add post');

@@ -35,6 +35,7 @@ export const portfolioPhotos = {
     add: 'Add logo',
     change: 'Change logo',
     remove: 'Remove logo',
+    backgrounds: { white: 'On white', black: 'On black' },
     hint: 'Shown on your public page and on the images you share.',
   },
 } as const;

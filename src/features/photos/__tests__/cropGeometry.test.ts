@@ -1,14 +1,15 @@
 import fc from 'fast-check';
-import { applyCropChange, getCropRectangle, INITIAL_CROP_TRANSFORM } from '../cropGeometry';
+import { applyCropChange, getCropRectangle, getCircleFitZoom } from '../cropGeometry';
 
 const FRAME = { width: 400, height: 500 };
 const LANDSCAPE_IMAGE = { width: 2000, height: 1000 };
+const CENTERED = { zoom: 1, offsetX: 0, offsetY: 0 };
 const TOLERANCE_PX = 1e-6;
 
 function getCropAfter(changes, image = LANDSCAPE_IMAGE) {
   const transform = changes.reduce(
-    (current, change) => applyCropChange(current, change, image, FRAME),
-    INITIAL_CROP_TRANSFORM,
+    (current, change) => applyCropChange(current, change, { image, frame: FRAME, minZoom: 1 }),
+    CENTERED,
   );
   return getCropRectangle(transform, image, FRAME);
 }
@@ -28,6 +29,14 @@ test('zooms around the center of the frame', () => {
     width: 400,
     height: 500,
   });
+});
+
+test('zooms out until the diagonal of the image equals the diameter of the circle', () => {
+  const image = { width: 400, height: 300 };
+  const frame = { width: 100, height: 100 };
+  const bounds = { image, frame, minZoom: getCircleFitZoom(image) };
+  const transform = applyCropChange(CENTERED, { zoomFactor: 0.01 }, bounds);
+  expect(getCropRectangle(transform, image, frame).width).toBeCloseTo(500);
 });
 
 test('keeps the crop inside the image after any gestures', () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -11,8 +11,8 @@ import { Column, Row } from '../../ui/layout/Stacks';
 import { useGutter } from '../../ui/layout/useGutter';
 import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { CropFrame } from './CropFrame';
-import { applyCropChange, getCropRectangle, INITIAL_CROP_TRANSFORM } from './cropGeometry';
+import { CropFrame, type CropFrameOptions } from './CropFrame';
+import { applyCropChange, getCropRectangle } from './cropGeometry';
 import { fitSize } from './fitSize';
 
 const ZOOM_STEP = 1.2;
@@ -26,22 +26,45 @@ const CONTROLS = [
   { name: 'moveRight', icon: 'arrow-right', change: { deltaX: MOVE_STEP } },
 ] as const;
 
-interface PhotoCropperProps {
+/** What `PhotoInput` passes to its cropper. */
+export interface CropperProps {
   title: string;
   image: ImageFile;
-  aspectRatio: number;
   isSaving: boolean;
-  onConfirm: (crop: CropRectangle) => void;
+  /** `encodeCrop` resolves to a temporary JPEG. */
+  onConfirm: (encodeCrop: () => Promise<ImageFile>) => void;
   onCancel: () => void;
 }
 
-export function PhotoCropper(props: PhotoCropperProps) {
-  const { title, image, aspectRatio, isSaving, onConfirm, onCancel } = props;
+interface CropEditorProps extends CropperProps, CropFrameOptions {
+  aspectRatio: number;
+  minZoom?: number;
+  initialZoom?: number;
+  encodeCrop: (crop: CropRectangle) => Promise<ImageFile>;
+  /** Controls below the frame. */
+  children?: ReactNode;
+}
+
+/** A full-screen crop frame, with a button for each gesture. */
+export function CropEditor({
+  title,
+  image,
+  isSaving,
+  onConfirm,
+  onCancel,
+  aspectRatio,
+  minZoom = 1,
+  initialZoom = 1,
+  encodeCrop,
+  children,
+  ...frameOptions
+}: CropEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const transform = useSharedValue(INITIAL_CROP_TRANSFORM);
+  const transform = useSharedValue({ zoom: initialZoom, offsetX: 0, offsetY: 0 });
   const [frame, setFrame] = useState<ImageSize>();
+  const bounds = frame && { image, frame, minZoom };
   const padding = {
     paddingTop: insets.top + spacing.md,
     paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -63,8 +86,11 @@ export function PhotoCropper(props: PhotoCropperProps) {
         onLayout={event => setFrame(fitSize(aspectRatio, event.nativeEvent.layout))}
         style={styles.frameArea}
       >
-        {frame && <CropFrame image={image} frame={frame} transform={transform} />}
+        {bounds && (
+          <CropFrame uri={image.uri} bounds={bounds} transform={transform} {...frameOptions} />
+        )}
       </View>
+      {children}
       <View style={styles.controls}>
         {CONTROLS.map(({ name, icon, change }) => (
           <IconButton
@@ -73,7 +99,7 @@ export function PhotoCropper(props: PhotoCropperProps) {
             variant="heroSurface"
             label={t(`portfolio.crop.${name}`)}
             onPress={() =>
-              frame && transform.set(applyCropChange(transform.get(), change, image, frame))
+              bounds && transform.set(applyCropChange(transform.get(), change, bounds))
             }
           />
         ))}
@@ -92,7 +118,9 @@ export function PhotoCropper(props: PhotoCropperProps) {
           isFlexible
           isDisabled={!frame}
           isLoading={isSaving}
-          onPress={() => frame && onConfirm(getCropRectangle(transform.get(), image, frame))}
+          onPress={() =>
+            frame && onConfirm(() => encodeCrop(getCropRectangle(transform.get(), image, frame)))
+          }
         />
       </Row>
     </View>
