@@ -109,12 +109,3 @@ export async function deleteSupply(writer: RecordWriter, supplyItemId: string): 
   ]);
   for (const { id } of adjustments) await writer.delete('supplyAdjustment', id);
 }
-
-export interface OrderLine {
-  supply: Supply;
-  quantity: number;
-}
-
-export async function receiveOrder(writer: RecordWriter, lines: OrderLine[]): Promise<void> {
-  for (const { supply, quantity } of lines) await stepStock(writer, supply.id, quantity);
-}

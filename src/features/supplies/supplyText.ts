@@ -1,6 +1,6 @@
 import type { SupplyItem } from '@foilio/domain/entities/supplies';
 import { i18n } from '../../core/i18n/i18n';
-import type { OrderLine } from './supplies.repository';
+import type { OrderLine } from './order.repository';
 
 export const COMMON_UNITS = [
   'tube',

@@ -4,15 +4,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../core/device/DeviceServices';
+import { useLocalValue } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
+import { useSession } from '../../core/session/useSession';
 import { useStylist } from '../../core/session/useStylist';
 import { GroupedSupplyList } from '../../features/supplies/GroupedSupplyList';
-import { SelectableSupplyRow } from '../../features/supplies/SelectableSupplyRow';
 import {
+  getOrderQuantity,
+  listOrderLines,
   receiveOrder,
+  saveSharedOrder,
+  SHARED_ORDER_KEY,
   type OrderLine,
-  type Supply,
-} from '../../features/supplies/supplies.repository';
+  type OrderQuantities,
+} from '../../features/supplies/order.repository';
+import { SelectableSupplyRow } from '../../features/supplies/SelectableSupplyRow';
+import type { Supply } from '../../features/supplies/supplies.repository';
 import { formatOrder, formatQuantity, getSupplyTitle } from '../../features/supplies/supplyText';
 import { useSupplies } from '../../features/supplies/useSupplies';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
@@ -26,31 +33,26 @@ import { askConfirmation } from '../../ui/overlays/confirmation';
 
 export function ReorderListScreen({ navigation }: ScreenProps<'ReorderList'>) {
   const { t } = useTranslation();
+  const session = useSession();
   const { sharing } = useDevice();
   const { businessName } = useStylist();
   const lowSupplies = useSupplies()?.filter(isLowStock);
-  // An item without an entry has its suggested quantity, and null leaves it out of the order.
-  const [quantityById, setQuantityById] = useState<Record<string, number | null>>({});
-
-  function getOrderQuantity(supply: Supply): number | null {
-    const quantity = quantityById[supply.id];
-    return quantity === undefined ? calculateReorderQuantity(supply) : quantity;
-  }
-
-  const orderLines = (lowSupplies ?? [])
-    .map(supply => ({ supply, quantity: getOrderQuantity(supply) ?? 0 }))
-    .filter(line => line.quantity > 0);
+  const sharedQuantities = useLocalValue<OrderQuantities>(SHARED_ORDER_KEY);
+  const [editedQuantities, setEditedQuantities] = useState<OrderQuantities>({});
+  const quantities = { ...sharedQuantities, ...editedQuantities };
+  const orderLines = listOrderLines(quantities, lowSupplies ?? []);
 
   const receiveMutation = useWriteMutation(receiveOrder);
   const shareMutation = useMutation({
-    mutationFn: () =>
-      sharing.shareText(
-        `${t('money.reorder.shareHeading', { businessName })}\n\n${formatOrder(orderLines)}`,
-      ),
+    async mutationFn() {
+      await session.write(writer => saveSharedOrder(writer, quantities, lowSupplies ?? []));
+      const heading = t('money.reorder.shareHeading', { businessName });
+      await sharing.shareText(`${heading}\n\n${formatOrder(orderLines)}`);
+    },
   });
 
   async function offerExpense(receivedLines: OrderLine[]): Promise<void> {
-    setQuantityById({});
+    setEditedQuantities({});
     const shouldLogExpense = await askConfirmation({
       title: t('money.reorder.receivedTitle', { count: receivedLines.length }),
       message: t('money.reorder.receivedMessage'),
@@ -72,9 +74,11 @@ export function ReorderListScreen({ navigation }: ScreenProps<'ReorderList'>) {
           suggestedQuantity,
         })}
         unit={supply.unit}
-        quantity={getOrderQuantity(supply)}
+        quantity={getOrderQuantity(quantities, supply)}
         initialQuantity={suggestedQuantity}
-        onChange={quantity => setQuantityById(previous => ({ ...previous, [supply.id]: quantity }))}
+        onChange={quantity =>
+          setEditedQuantities(previous => ({ ...previous, [supply.id]: quantity }))
+        }
       />
     );
   }
