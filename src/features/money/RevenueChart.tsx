@@ -85,8 +85,13 @@ const useStyles = createStyles(colors => ({
   chart: { gap: 4 },
   columns: { flexDirection: 'row' },
   column: { flex: 1, gap: 4 },
-  track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
-  bar: { borderRadius: spacing.xs, backgroundColor: overlayColors.heroBorder },
+  track: { height: MAX_BAR_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  bar: {
+    width: '100%',
+    maxWidth: 56,
+    borderRadius: spacing.xs,
+    backgroundColor: overlayColors.heroBorder,
+  },
   peakBar: { backgroundColor: colors.heroAccent },
   axisLabel: { width: 28, alignSelf: 'center', fontSize: 11 },
 }));

@@ -58,7 +58,8 @@ export function GroupedSupplyList<Item extends Pick<SupplyItem, 'category'>>({
       contentContainerStyle={contentPadding}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+      ListEmptyComponent={emptyState}
+      ListEmptyComponentStyle={styles.emptyState}
       {...refresh}
     />
   );

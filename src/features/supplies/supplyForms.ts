@@ -41,3 +41,6 @@ export function createSupplyFormSchema(decimalSeparator: string) {
     reorderQty: quantityInputSchema,
   });
 }
+
+export type SupplyFormValues = z.input<ReturnType<typeof createSupplyFormSchema>>;
+export type SupplyFormOutput = z.output<ReturnType<typeof createSupplyFormSchema>>;

@@ -1,11 +1,12 @@
 import { getYearPeriod } from '@foilio/domain/money/period';
 import { formatLocalDate, getDateParts } from '@foilio/domain/time/localDate';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocalQuery } from '../../core/query/useLocalQuery';
 import { useToday } from '../../core/session/useNow';
 import { useStylist } from '../../core/session/useStylist';
+import { LockedDocumentScreen } from '../../features/documents/LockedDocumentScreen';
 import { formatPeriod } from '../../features/money/formatPeriod';
 import { HeroAmount } from '../../features/money/HeroAmount';
 import { PeriodSwitcher } from '../../features/money/PeriodSwitcher';
@@ -16,32 +17,12 @@ import { StatementExportButtons } from '../../features/statement/StatementExport
 import { StatementMonthRow } from '../../features/statement/StatementMonthRow';
 import { StatementTable } from '../../features/statement/StatementTable';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { Section } from '../../ui/components/Section';
 import { Text } from '../../ui/components/Text';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
-
-/** Opens the upsell above itself, so that an upgrade returns straight to the statement. */
-function LockedStatement({ onOpenUpsell }: { onOpenUpsell: () => void }) {
-  const { t } = useTranslation();
-  const openUpsellOnMount = useEffectEvent(onOpenUpsell);
-  useEffect(() => openUpsellOnMount(), []);
-  return (
-    <Screen header={<Header title={t('money.statement.title')} />}>
-      <EmptyState
-        icon="file-document-outline"
-        sideIcons={['chart-bar', 'calculator-variant-outline']}
-        title={t('money.statement.lockedTitle')}
-        message={t('money.statement.lockedMessage')}
-      >
-        <Button label={t('money.statement.lockedAction')} onPress={onOpenUpsell} />
-      </EmptyState>
-    </Screen>
-  );
-}
 
 function Statement({ initialYearOffset }: { initialYearOffset: number }) {
   const { t } = useTranslation();
@@ -102,9 +83,18 @@ function Statement({ initialYearOffset }: { initialYearOffset: number }) {
   );
 }
 
-export function AnnualStatementScreen({ navigation, route }: ScreenProps<'AnnualStatement'>) {
+export function AnnualStatementScreen({ route }: ScreenProps<'AnnualStatement'>) {
+  const { t } = useTranslation();
   const isPro = useIsPro();
-  const openUpsell = () => navigation.navigate('Upsell', { reason: 'statement' });
-  if (!isPro) return <LockedStatement onOpenUpsell={openUpsell} />;
-  return <Statement initialYearOffset={route.params?.yearOffset ?? 0} />;
+  if (isPro) return <Statement initialYearOffset={route.params?.yearOffset ?? 0} />;
+  return (
+    <LockedDocumentScreen
+      screenTitle={t('money.statement.title')}
+      reason="statement"
+      icon="file-document-outline"
+      sideIcons={['chart-bar', 'calculator-variant-outline']}
+      title={t('money.statement.lockedTitle')}
+      message={t('money.statement.lockedMessage')}
+    />
+  );
 }

@@ -4,23 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../core/query/usePagedQuery';
 import { useToday } from '../../core/session/useNow';
-import { useFormatters, useStylist } from '../../core/session/useStylist';
+import { useStylist } from '../../core/session/useStylist';
 import { AddTransactionButtons } from '../../features/money/AddTransactionButtons';
-import { formatPeriod } from '../../features/money/formatPeriod';
-import { HeroAmount } from '../../features/money/HeroAmount';
 import {
   LEDGER_TABLES,
   listLedgerEntries,
   type LedgerFilter,
 } from '../../features/money/ledger.repository';
 import { LedgerRow } from '../../features/money/LedgerRow';
-import { getLineAmountCents, getLineFilter } from '../../features/money/moneyLines';
-import type { MoneyOverview } from '../../features/money/profit.repository';
+import { LineSummary } from '../../features/money/LineSummary';
+import { getLineFilter } from '../../features/money/moneyLines';
 import { RentBreakdown } from '../../features/money/RentBreakdown';
 import { useMoneyOverview } from '../../features/money/useMoneyOverview';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Button } from '../../ui/components/Button';
-import { Card } from '../../ui/components/Card';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { Text } from '../../ui/components/Text';
@@ -29,51 +26,7 @@ import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
 import { spacing } from '../../ui/tokens';
 
-type RecordsParams = ScreenProps<'MoneyRecords'>['route']['params'];
-
 const PRODUCT_PARTS = ['visits', 'purchases'] as const;
-
-function LineSummary({ overview, line, service }: RecordsParams & { overview: MoneyOverview }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const today = useToday();
-  const { period, report, serviceTotals } = overview;
-  const serviceTotal = service
-    ? (serviceTotals.find(total => total.service === service) ?? { visitCount: 0, amountCents: 0 })
-    : undefined;
-
-  const amounts = {
-    revenue: formatMoney(report.revenueCents),
-    costs: formatMoney(report.costCents),
-    sales: formatMoney(report.salesCents),
-    tips: formatMoney(report.tipCents),
-    used: formatMoney(report.visitProductCents),
-    bought: formatMoney(report.purchasedProductCents),
-    prorated: formatMoney(report.chairRentCents),
-    extra: formatMoney(report.extraRentCents),
-  };
-  function getCaption(): string | undefined {
-    if (serviceTotal) return t('money.records.serviceCaption', { count: serviceTotal.visitCount });
-    const hasParts =
-      line === 'activity' || line === 'revenue' || line === 'products' || line === 'rent';
-    return hasParts ? t(`money.records.captions.${line}`, amounts) : undefined;
-  }
-
-  const caption = getCaption();
-  return (
-    <Card variant="hero" style={styles.summary}>
-      <HeroAmount
-        label={formatPeriod(period, today)}
-        amountCents={serviceTotal?.amountCents ?? getLineAmountCents(line, report)}
-      />
-      {caption ? (
-        <Text variant="caption" color="onHeroMuted">
-          {caption}
-        </Text>
-      ) : null}
-    </Card>
-  );
-}
 
 export function MoneyRecordsScreen({ navigation, route }: ScreenProps<'MoneyRecords'>) {
   const { period, line, service } = route.params;
@@ -111,7 +64,7 @@ export function MoneyRecordsScreen({ navigation, route }: ScreenProps<'MoneyReco
 
   const listHeader = overview && (
     <Column gap="md" style={styles.listHeader}>
-      <LineSummary overview={overview} {...route.params} />
+      <LineSummary overview={overview} line={line} service={service} />
       {line === 'rent' && <RentBreakdown overview={overview} />}
       {line === 'products' && (
         <SegmentedControl
@@ -154,6 +107,7 @@ export function MoneyRecordsScreen({ navigation, route }: ScreenProps<'MoneyReco
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentPadding}
           ListHeaderComponent={listHeader}
+          ListEmptyComponentStyle={line !== 'rent' && styles.emptyState}
           ListEmptyComponent={emptyState}
         />
       )}
@@ -163,6 +117,6 @@ export function MoneyRecordsScreen({ navigation, route }: ScreenProps<'MoneyReco
 
 const styles = StyleSheet.create({
   listHeader: { paddingTop: 4, paddingBottom: spacing.xs },
-  summary: { gap: 0 },
+  emptyState: { paddingTop: spacing.xl },
   rentNote: { marginTop: spacing.xs },
 });

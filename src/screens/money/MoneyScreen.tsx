@@ -1,4 +1,3 @@
-import { EXPENSE_CATEGORIES } from '@foilio/domain/entities/money';
 import { getPeriod, PERIOD_UNITS, type PeriodUnit } from '@foilio/domain/money/period';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,9 @@ import { useStylist } from '../../core/session/useStylist';
 import { AddTransactionButtons } from '../../features/money/AddTransactionButtons';
 import { formatPeriod } from '../../features/money/formatPeriod';
 import { HeroAmount } from '../../features/money/HeroAmount';
-import type { MoneyLine } from '../../features/money/moneyLines';
+import { MoneyDetails } from '../../features/money/MoneyDetails';
 import { PeriodSwitcher } from '../../features/money/PeriodSwitcher';
-import type { MoneyOverview } from '../../features/money/profit.repository';
 import { ProfitChange } from '../../features/money/ProfitChange';
-import { ProfitLines } from '../../features/money/ProfitLines';
-import { RankedAmounts } from '../../features/money/RankedAmounts';
-import { RecentActivity } from '../../features/money/RecentActivity';
 import { RevenueChart } from '../../features/money/RevenueChart';
 import { useMoneyOverview } from '../../features/money/useMoneyOverview';
 import { useIsPro } from '../../features/plan/useIsPro';
@@ -28,47 +23,6 @@ import { ListRow } from '../../ui/components/ListRow';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
-
-const TOP_SERVICE_COUNT = 5;
-
-type Navigation = ScreenProps<'Money'>['navigation'];
-
-function MoneyDetails({
-  overview,
-  navigation,
-}: {
-  overview: MoneyOverview;
-  navigation: Navigation;
-}) {
-  const { t } = useTranslation();
-  const { period, report, serviceTotals } = overview;
-  const openLine = (line: MoneyLine) => navigation.navigate('MoneyRecords', { period, line });
-
-  const topServices = serviceTotals.slice(0, TOP_SERVICE_COUNT);
-  const serviceItems = topServices.map(({ service, visitCount, amountCents }) => ({
-    label: service,
-    detail: t('money.visitCount', { count: visitCount }),
-    amountCents,
-    onPress: () => navigation.navigate('MoneyRecords', { period, line: 'revenue', service }),
-  }));
-  const categoryItems = EXPENSE_CATEGORIES.filter(
-    category => report.costCentsByCategory[category] > 0,
-  ).map(category => ({
-    label: t(`money.categories.${category}`),
-    detail: `${Math.round((100 * report.costCentsByCategory[category]) / report.costCents)}%`,
-    amountCents: report.costCentsByCategory[category],
-    onPress: () => openLine(category),
-  }));
-
-  return (
-    <>
-      <ProfitLines overview={overview} onOpenLine={openLine} />
-      <RecentActivity period={period} onSeeAll={() => openLine('activity')} />
-      <RankedAmounts title={t('money.topServices')} items={serviceItems} />
-      <RankedAmounts title={t('money.expensesByCategory')} items={categoryItems} />
-    </>
-  );
-}
 
 export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
   const { t } = useTranslation();
@@ -113,7 +67,7 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
             </View>
             <RevenueChart unit={overview.period.unit} buckets={overview.revenueBuckets} />
           </Card>
-          <MoneyDetails overview={overview} navigation={navigation} />
+          <MoneyDetails overview={overview} />
           <Card variant="list">
             <ListRow
               title={t('money.statement.promptTitle')}

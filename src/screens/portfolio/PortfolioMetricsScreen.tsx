@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MetricsCard } from '../../features/portfolioMetrics/MetricsCard';
 import { formatMetrics } from '../../features/portfolioMetrics/formatMetrics';
 import {
@@ -16,6 +17,7 @@ import { Section } from '../../ui/components/Section';
 import { Header } from '../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
+import { spacing } from '../../ui/tokens';
 
 export function PortfolioMetricsScreen({ navigation }: ScreenProps<'PortfolioMetrics'>) {
   const { t } = useTranslation();
@@ -59,6 +61,7 @@ export function PortfolioMetricsScreen({ navigation }: ScreenProps<'PortfolioMet
             {Boolean(topPosts?.length) && <Section title={t('portfolio.metrics.topPosts')} />}
           </Column>
         }
+        ListEmptyComponentStyle={styles.emptyState}
         ListEmptyComponent={
           topPosts && (
             <EmptyState
@@ -73,3 +76,5 @@ export function PortfolioMetricsScreen({ navigation }: ScreenProps<'PortfolioMet
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ emptyState: { paddingTop: spacing.xl } });

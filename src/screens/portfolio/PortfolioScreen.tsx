@@ -111,6 +111,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
           </Column>
         }
         ListFooterComponent={FreePlanUsage}
+        ListEmptyComponentStyle={styles.emptyState}
         ListEmptyComponent={
           posts && (
             <EmptyState
@@ -129,5 +130,6 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingTop: spacing.xl },
   listHeader: { paddingHorizontal: POST_TILE_PADDING, paddingBottom: spacing.sm },
 });

@@ -1,10 +1,10 @@
 import type { Post } from '@foilio/domain/entities/post';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBaseline } from '../../core/forms/useBaseline';
+import { useZodForm } from '../../core/forms/useZodForm';
 import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
-import { useZodForm } from '../../core/forms/useZodForm';
 import { ClientPickerField } from '../../features/clients/ClientPickerField';
 import { PhotoPairField } from '../../features/posts/PhotoPairField';
 import {
@@ -17,25 +17,22 @@ import { createPost, updatePost, type PostDraft } from '../../features/posts/pos
 import { PublicSwitch } from '../../features/posts/PublicSwitch';
 import { TagField } from '../../features/posts/TagField';
 import { usePostTags } from '../../features/posts/usePosts';
+import { RecordFormScreen } from '../../features/recordForms/RecordFormScreen';
 import { useServices } from '../../features/services/useServices';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Button } from '../../ui/components/Button';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { SelectField } from '../../ui/forms/SelectField';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
-import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
-import { Screen } from '../../ui/layout/Screen';
 import { showToast } from '../../ui/overlays/toast';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-function PostForm({ post, clientId }: { post: Post | null; clientId: string | null }) {
+function PostForm({ baseline, clientId }: { baseline: Post | null; clientId: string | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices() ?? [];
   const knownTags = usePostTags() ?? [];
-  const [baseline] = useState(post);
   const form = useZodForm(postFormSchema, getPostFormDefaults(baseline, clientId));
   const { control, formState, setValue } = form;
   const values = form.watch();
@@ -48,7 +45,7 @@ function PostForm({ post, clientId }: { post: Post | null; clientId: string | nu
     save.mutate(toPostDraft(validValues, knownTags), {
       onSuccess(savedPost) {
         if (!savedPost) return navigation.navigate('Upsell', { reason: 'postLimit' });
-        showToast(t('portfolio.postEdit.saved'));
+        showToast(t(`portfolio.postEdit.saved.${savedPost.isPublic ? 'public' : 'private'}`));
         leaveForm();
       },
     });
@@ -60,20 +57,12 @@ function PostForm({ post, clientId }: { post: Post | null; clientId: string | nu
   });
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t(baseline ? 'portfolio.postEdit.editTitle' : 'portfolio.postEdit.newTitle')}
-          backIcon="close"
-        />
-      }
-      footer={
-        <Button
-          label={t('portfolio.postEdit.save')}
-          isLoading={save.isPending}
-          onPress={submitForm}
-        />
-      }
+    <RecordFormScreen
+      title={t(baseline ? 'portfolio.postEdit.editTitle' : 'portfolio.postEdit.newTitle')}
+      saveLabel={t('portfolio.postEdit.save')}
+      isSaving={save.isPending || Boolean(save.data)}
+      onSave={submitForm}
+      deletion={null}
     >
       <PhotoPairField
         photos={values}
@@ -112,13 +101,13 @@ function PostForm({ post, clientId }: { post: Post | null; clientId: string | nu
         clientId={values.clientId}
         onChange={chosenId => setValue('clientId', chosenId, CHANGE_OPTIONS)}
       />
-    </Screen>
+    </RecordFormScreen>
   );
 }
 
 export function PostEditScreen({ route }: ScreenProps<'PostEdit'>) {
   const { postId, clientId = null } = route.params ?? {};
-  const post = useRecord('post', postId);
+  const post = useBaseline(useRecord('post', postId));
   if (postId && !post) return <RecordFallbackScreen isLoading={post === undefined} />;
-  return <PostForm post={post ?? null} clientId={clientId} />;
+  return <PostForm baseline={post ?? null} clientId={clientId} />;
 }

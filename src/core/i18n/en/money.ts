@@ -38,6 +38,7 @@ export const money = {
     up: 'Up {{change}} from {{comparison}}',
     down: 'Down {{change}} from {{comparison}}',
     neutral: 'No change from {{comparison}}',
+    inProgress: '{{summary}}, so far',
     comparisons: {
       week: 'the week before',
       month: 'the month before',
@@ -136,6 +137,7 @@ export const money = {
     deleted: 'Expense deleted',
   },
   pdfPreview: {
+    share: 'Share PDF',
     errorTitle: 'Can’t show the preview',
     errorMessage: 'The PDF is ready. Share it to open it in another app.',
   },

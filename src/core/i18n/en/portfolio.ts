@@ -39,7 +39,7 @@ export const portfolio = {
     client: 'Client',
     clientPlaceholder: 'Link a client, only for you',
     save: 'Save post',
-    saved: 'Post saved',
+    saved: { public: 'Saved as public', private: 'Saved as private' },
   },
   postDetail: {
     title: 'Post',

@@ -31,7 +31,6 @@ export const portfolioExports = {
   lookbook: {
     title: 'Lookbook',
     fileName: '{{handle}}-lookbook',
-    share: 'Share PDF',
     lockedTitle: 'Your work, as a book',
     lockedMessage: 'Pro turns your public looks into a PDF to print or send, with a code to book.',
     emptyTitle: 'No public looks yet',

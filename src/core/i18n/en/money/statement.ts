@@ -5,7 +5,6 @@ export const statement = {
   lockedTitle: 'Your year in one PDF',
   lockedMessage:
     'With Pro, you get revenue and expenses by category for each month, ready for your accountant.',
-  lockedAction: 'See Foilio Pro',
   emptyTitle: 'Nothing in this year',
   emptyMessage: 'Payments, expenses and rent fill in the statement as you log them.',
   range: 'January 1 to {{lastDate}}',
@@ -14,7 +13,6 @@ export const statement = {
   shareCsv: 'Share CSV',
   previewPdf: 'Preview PDF',
   previewTitle: 'Statement PDF',
-  sharePdf: 'Share PDF',
   documentTitle: 'Income statement {{year}}',
   scope: '{{firstDate}} to {{lastDate}} · Amounts in {{currency}}',
   prepared: 'Prepared with Foilio on {{date}}',
