@@ -60,5 +60,6 @@ test('a partial delivery keeps only the outstanding line of the shared order', a
 test('an item that was omitted from an order is suggested again after the delivery', async () => {
   await shareOrder({ [gloss.id]: null });
   await receiveColor(6.5);
-  expect((await listOrderedQuantities())[1]).toBe(6.5);
+  const quantities = await readLocalValue(session.database, SHARED_ORDER_KEY);
+  expect(listOrderLines(quantities, [gloss])).toEqual([{ supply: gloss, quantity: 6.5 }]);
 });
