@@ -7,6 +7,22 @@ const SELECT_UPDATE_TIMES = ENTITY_NAMES.map(entity => `SELECT id, updatedAt FRO
   ' UNION ALL ',
 );
 
+/** Fields that are valid only together. The model merges by field, so it cannot notice a split. */
+const FIELD_GROUPS = [
+  ['birthDay', 'birthMonth', 'birthYear'],
+  ['durationMin', 'processingOffsetMin', 'processingDurationMin'],
+  ['tipCents', 'amountCents'],
+];
+
+function assertGroupsWhole({ entity, payload }: SyncOp): void {
+  for (const group of FIELD_GROUPS.filter(([firstField]) => firstField in payload)) {
+    assert(
+      group.every(field => field in payload),
+      `Field group: ${entity} splits ${group}`,
+    );
+  }
+}
+
 /** A record that the server created. Any write from a device is later. */
 export function toInitialWrite(entity: EntityName, { id, updatedAt, ...payload }): SyncOp {
   return { id, entity, entityId: id, op: 'upsert', payload, createdAt: '0' };
@@ -29,5 +45,6 @@ export async function captureWrites(
     const seenAt = seenRecords.find(record => record.id === entityId)?.updatedAt ?? '';
     assert(op === 'delete' || createdAt > seenAt, `Causality: ${entity} edited before ${seenAt}`);
   }
+  writes.forEach(assertGroupsWhole);
   return writes;
 }

@@ -13,6 +13,16 @@ import { createTombstone, type StoredRecord } from './storedRecords';
 /** The timestamp of every field that has not been written since the record was created. */
 const CREATION_KEY = '*';
 
+/** Payload keys to which "the latest write of a field wins" does not apply. */
+const SEPARATELY_MERGED_KEYS = [
+  'allergyTags',
+  'addedAllergyTags',
+  'removedAllergyTags',
+  'allergyNotes',
+  'replacedAllergyNotes',
+  'uploadedPhotos',
+];
+
 export interface MergeResult {
   /** The same object as the input when the op changes nothing. */
   record: StoredRecord;
@@ -58,18 +68,26 @@ function createRecord(op: SyncOp): StoredRecord {
     .record;
 }
 
+/** Returns the part of the op's allergy changes that `claimKey` grants. */
+function claimAllergyChanges(
+  op: SyncOp,
+  change: AllergyChange,
+  claimKey: (key: string) => boolean,
+): AllergyChange {
+  const { allergyTags = [], addedAllergyTags = [], removedAllergyTags = [] } = change;
+  const { allergyNotes, replacedAllergyNotes = '' } = change;
+  const claimTag = (tag: string) => claimKey(getTagKey(tag));
+  const changesNotes = allergyNotes !== undefined && allergyNotes !== replacedAllergyNotes;
+  return {
+    addedAllergyTags: [...allergyTags, ...addedAllergyTags].filter(claimTag),
+    removedAllergyTags: removedAllergyTags.filter(claimTag),
+    ...(changesNotes && claimKey(getNotesKey(op)) && { allergyNotes, replacedAllergyNotes }),
+  };
+}
+
 function updateRecord(record: StoredRecord, op: SyncOp): MergeResult {
   const timestamp = getOpTimestamp(op);
   const change: AllergyChange & PhotoUploadChange = parseUpdatePayload(op.entity, op.payload);
-  const {
-    allergyTags = [],
-    addedAllergyTags = [],
-    removedAllergyTags = [],
-    allergyNotes,
-    replacedAllergyNotes = '',
-    uploadedPhotos,
-    ...plainFields
-  } = change;
 
   const wonTimestamps: Record<string, string> = {};
   let hasLostField = false;
@@ -80,28 +98,18 @@ function updateRecord(record: StoredRecord, op: SyncOp): MergeResult {
     return isNewer;
   }
 
+  const creationTimestamp = record.fieldTimestamps[CREATION_KEY];
   const wonPayload: Payload = Object.fromEntries(
-    Object.entries(plainFields).filter(([field]) =>
-      claimKey(field, record.fieldTimestamps[CREATION_KEY]),
+    Object.entries(change).filter(
+      ([field]) => !SEPARATELY_MERGED_KEYS.includes(field) && claimKey(field, creationTimestamp),
     ),
   );
-  if (op.entity === 'client') {
-    wonPayload.addedAllergyTags = [...allergyTags, ...addedAllergyTags].filter(tag =>
-      claimKey(getTagKey(tag)),
-    );
-    wonPayload.removedAllergyTags = removedAllergyTags.filter(tag => claimKey(getTagKey(tag)));
-    if (
-      allergyNotes !== undefined &&
-      allergyNotes !== replacedAllergyNotes &&
-      claimKey(getNotesKey(op))
-    ) {
-      Object.assign(wonPayload, { allergyNotes, replacedAllergyNotes });
-    }
-  }
+  if (op.entity === 'client') Object.assign(wonPayload, claimAllergyChanges(op, change, claimKey));
+
   // An upload claims no timestamp, so a replacement of its photo wins whenever it was made.
   const uploadedUrls = selectUploadedUrls({ ...record.payload, ...wonPayload }, change);
   const uploadedUrlCount = Object.keys(uploadedUrls).length;
-  if (uploadedPhotos && uploadedUrlCount < uploadedPhotos.length) hasLostField = true;
+  if (uploadedUrlCount < (change.uploadedPhotos?.length ?? 0)) hasLostField = true;
   if (Object.keys(wonTimestamps).length + uploadedUrlCount === 0) return { record, hasLostField };
 
   const payload = applyOpPayload(op.entity, record.payload, { ...wonPayload, ...uploadedUrls });

@@ -1,7 +1,6 @@
 import { isSameValue } from '@foilio/domain/sync/opPayload';
 import {
   getRecordKey,
-  syncOpSchema,
   type RecordReference,
   type RejectedOp,
   type SyncOp,
@@ -12,12 +11,13 @@ import { applyClientDeletions } from './applyClientDeletions';
 import { assertOpAllowed } from './assertOpAllowed';
 import { mergeOp } from './mergeOp';
 import { OpRejection } from './OpRejection';
+import { parseOps } from './parseOps';
 import { RecordBatch } from './RecordBatch';
 import type { StoredRecord } from './storedRecords';
 
 export interface PushResult {
   rejectedOps: RejectedOp[];
-  /** Records on which an op lost to a later write or a delete. The device needs their current state. */
+  /** Where an op lost to a later write or a delete. The device needs these records now. */
   lostRecords: RecordReference[];
   /** The account's version before and after the push, when it only created records as sent. */
   createdVersions?: { before: number; after: number };
@@ -30,36 +30,14 @@ function toRejectedOp(id: string, error: unknown): RejectedOp {
   throw error;
 }
 
-function parseOps(rawOps: { id: string }[]): { ops: SyncOp[]; rejectedOps: RejectedOp[] } {
-  const ops: SyncOp[] = [];
-  const rejectedOps: RejectedOp[] = [];
-  for (const rawOp of rawOps) {
-    const result = syncOpSchema.safeParse(rawOp);
-    if (result.success) {
-      ops.push(result.data);
-    } else {
-      const descriptions = result.error.issues.map(
-        ({ path, message }) => `${path.join('.')}: ${message}`,
-      );
-      rejectedOps.push({ id: rawOp.id, code: 'invalid_op', message: descriptions.join('; ') });
-    }
-  }
-  return { ops, rejectedOps };
-}
-
 /** False when the server filled in a default or normalized a value. */
 function isStoredAsSent({ payload }: StoredRecord, op: SyncOp): boolean {
   return Object.keys(payload).every(field => isSameValue(payload[field], op.payload[field]));
 }
 
-export async function pushOps(
-  transaction: AccountTransaction,
-  rawOps: { id: string }[],
-): Promise<PushResult> {
-  const { ops, rejectedOps } = parseOps(rawOps);
-  const batch = new RecordBatch(transaction);
-  await batch.load(ops.map(op => ({ entity: op.entity, id: op.entityId })));
-
+/** Merges `ops` into `batch` in order. A rejected op changes nothing. */
+function mergeOps(batch: RecordBatch, ops: SyncOp[]) {
+  const rejectedOps: RejectedOp[] = [];
   const lostRecords: RecordReference[] = [];
   const recordsCreatedAsSent = new Set<StoredRecord>();
   const deletedClientIds: string[] = [];
@@ -84,21 +62,34 @@ export async function pushOps(
       if (!storedRecord) rejectedCreateKeys.add(key);
     }
   }
+  return { rejectedOps, lostRecords, recordsCreatedAsSent, deletedClientIds };
+}
 
+/** The records that `ops` edit and that are deleted, by themselves or with their client. */
+function listOverriddenRecords(batch: RecordBatch, ops: SyncOp[]): RecordReference[] {
+  return ops
+    .filter(({ op }) => op === 'upsert')
+    .map(({ entity, entityId }) => ({ entity, id: entityId }))
+    .filter(reference => batch.find(reference)?.deleted);
+}
+
+export async function pushOps(
+  transaction: AccountTransaction,
+  rawOps: { id: string }[],
+): Promise<PushResult> {
+  const { ops, rejectedOps: malformedOps } = parseOps(rawOps);
+  const batch = new RecordBatch(transaction);
+  await batch.load(ops.map(op => ({ entity: op.entity, id: op.entityId })));
+  const { rejectedOps, lostRecords, recordsCreatedAsSent, deletedClientIds } = mergeOps(batch, ops);
   await applyClientDeletions(batch, deletedClientIds);
-  for (const { op, entity, entityId: id } of ops) {
-    if (op === 'upsert' && batch.find({ entity, id })?.deleted) lostRecords.push({ entity, id });
-  }
   await batch.save();
 
   const changedRecords = batch.listChanged();
-  if (!changedRecords.every(record => recordsCreatedAsSent.has(record))) {
-    return { rejectedOps, lostRecords };
-  }
+  const hasOnlyCreated = changedRecords.every(record => recordsCreatedAsSent.has(record));
   const before = transaction.initialVersion;
   return {
-    rejectedOps,
-    lostRecords,
-    createdVersions: { before, after: before + changedRecords.length },
+    rejectedOps: [...malformedOps, ...rejectedOps],
+    lostRecords: [...lostRecords, ...listOverriddenRecords(batch, ops)],
+    createdVersions: hasOnlyCreated ? { before, after: before + changedRecords.length } : undefined,
   };
 }

@@ -21,7 +21,7 @@ export async function deleteServerRecord(account: DevAccount, entity: EntityName
 }
 
 /** Opens the client's card from the Clients tab, runs `edit`, and returns to the tab. */
-export async function editOnClientCard(phone: Phone, name: string, edit: () => Promise<void>) {
+async function editOnClientCard(phone: Phone, name: string, edit: () => Promise<void>) {
   await phone.openTab('Clients');
   await phone.tap(new RegExp(name));
   await edit();
