@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createAccount, getServerUrl, listServerRecords } from './support/serverApi';
+import { createAccount, getServerUrl, listServerRecords, pushRecord } from './support/serverApi';
 import { submitRequest } from './support/workday';
 
 test('acceptance check 9: a request from the public page is pending, and Accept books it', async ({
@@ -59,4 +59,50 @@ test('a decline offers a text and can be undone', async ({ phone, page }) => {
   await page.getByRole('tab', { name: 'Declined' }).click();
   await phone.tap('Undo decline: Lily Vega');
   await expect(page.getByRole('tab', { name: 'Pending · 1' })).toBeVisible();
+});
+
+test('Other time books an open time, and its text says that the time changed', async ({
+  phone,
+  page,
+}) => {
+  const account = await createAccount();
+  await submitRequest(account);
+  await phone.launch(account);
+  await phone.tap(/Lily Vega/);
+  await phone.tap('Other time: Lily Vega');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: '2:00 PM', exact: true })
+    .first()
+    .click();
+  await phone.tap('Save appointment');
+  await expect(phone.getText('Request accepted')).toBeVisible();
+
+  await phone.tap('Send confirmation');
+  await expect
+    .poll(async () => (await phone.getOutput()).composedTexts)
+    .toEqual([
+      {
+        phone: '+17735550142',
+        body: expect.stringContaining('Thu, Apr 15 at 2:00 PM for you instead'),
+      },
+    ]);
+});
+
+test('a request with a client’s phone and another name needs a choice of client', async ({
+  phone,
+  page,
+}) => {
+  const account = await createAccount();
+  await pushRecord(account, 'client', { name: 'Rosa Vega', phone: '+17735550142' });
+  await submitRequest(account);
+  await phone.launch(account);
+  await phone.tap(/Lily Vega/);
+  await phone.tap('Accept: Lily Vega');
+  await phone.tap('Save appointment');
+  await expect(phone.getText('Choose a client, or add a new one.')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'New client' }).click();
+  await phone.tap('Save appointment');
+  await expect(phone.getText('Request accepted')).toBeVisible();
 });

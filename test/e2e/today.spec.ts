@@ -40,7 +40,6 @@ test('the checklist leads through services and hours', async ({ phone, page }) =
   await phone.tap(/Next, set your working hours/);
   await phone.tap('Set my hours');
   await phone.pickDateTime('Until', '17:00');
-  await page.getByRole('checkbox', { name: 'Sat' }).click();
   await phone.tap('Save hours');
   await expect(phone.getButton('Saturday: 9:00 AM–5:00 PM')).toBeVisible();
   await phone.tap('Back');
@@ -72,4 +71,12 @@ test('deleting a service removes it from the menu and the server', async ({ phon
   await phone.tap('Delete');
   await expect(phone.getText('Build your service menu')).toBeVisible();
   await expect.poll(() => listServerRecords(account, 'service')).toEqual([]);
+});
+
+test('a walk-in shows on Today with the day’s revenue', async ({ phone }) => {
+  await phone.launch(await createAccount());
+  await phone.tap('Walk-in');
+  await phone.getField('Price').fill('25');
+  await phone.tap('Save visit');
+  await expect(phone.getButton(/Today so far.*1 visit.*\$25/)).toBeVisible();
 });

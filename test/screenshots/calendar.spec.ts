@@ -18,6 +18,8 @@ test('a busy calendar', async ({ phone, page, capture, themeId }) => {
 
   await phone.tap(/^10:00 AM.*Maya Chen/);
   await capture('detail');
+  await phone.getText('Visit history').scrollIntoViewIfNeeded();
+  await capture('detail-briefing');
   await phone.tap('More actions');
   await capture('detail-actions');
   await phone.tap('Close');
@@ -88,19 +90,28 @@ test('overlaps, long names and cancellations', async ({ phone, capture, themeId 
 
 test('accepting a booking request', async ({ phone, capture, themeId }) => {
   const account = await createAccount({ themeId });
-  await pushRecord(account, 'client', { name: 'Maya Chen', phone: '+13125550100' });
+  await pushRecord(account, 'client', {
+    name: 'Maya Chen',
+    phone: '+13125550100',
+    allergyTags: ['PPD'],
+  });
   await postJson(`/public/${account.stylist.handle}/requests`, {
     name: 'Lily Chen',
     phone: '+13125550100',
     preferredStart: '2027-04-15T19:00:00Z',
     service: 'Gloss',
-    message: 'My sister Maya sent me.',
+    message: 'My sister Maya sent me. I am allergic to latex.',
   });
   await phone.launch(account);
   await phone.openTab('More');
   await phone.tap(/^Booking requests/);
+  await capture('request-same-phone');
+  await phone.tap(/^Other time/);
+  await capture('other-time');
+  await phone.tap('Close');
   await phone.tap(/^Accept/);
   await capture('accept');
+  await phone.page.getByRole('radio', { name: 'New client' }).click();
   await phone.tap('Save appointment');
   await capture('accepted');
 });

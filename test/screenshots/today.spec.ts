@@ -69,7 +69,6 @@ test('a new stylist', async ({ phone, capture, themeId }) => {
   await capture('hours-empty');
   await phone.tap('Set my hours');
   await phone.tap('Add a break');
-  await phone.page.getByRole('checkbox', { name: 'Wed' }).click();
   await capture('working-day');
   await phone.tap('Save hours');
   await phone.tap('Back');
@@ -165,6 +164,12 @@ test('the end of the day', async ({ phone, capture, themeId }) => {
     durationMin: 45,
     status: 'completed',
   });
+  await pushRecord(account, 'visit', {
+    date: '2027-04-13T14:15:00Z',
+    service: 'Beard trim',
+    priceChargedCents: 2000,
+  });
+  await pushRecord(account, 'payment', { date: '2027-04-13', amountCents: 2000, method: 'cash' });
   await pushBooking(
     account,
     { name: 'Ruth Okafor', phone: '+13125550107' },

@@ -22,3 +22,11 @@ export function createDefaultProcessingGap(durationMin: number): ServiceTiming {
   const thirdMin = Math.floor(durationMin / 3 / DURATION_STEP_MIN) * DURATION_STEP_MIN;
   return { durationMin, processingOffsetMin: thirdMin, processingDurationMin: thirdMin };
 }
+
+/** For a service that is not on the menu. */
+export const DEFAULT_TIMING: ServiceTiming = { durationMin: 60, ...NO_PROCESSING_GAP };
+
+export function pickTiming(source: ServiceTiming): ServiceTiming {
+  const { durationMin, processingOffsetMin, processingDurationMin } = source;
+  return { durationMin, processingOffsetMin, processingDurationMin };
+}

@@ -14,8 +14,10 @@ import { StatusBadge } from './StatusBadge';
 
 interface AppointmentRowProps {
   appointment: AppointmentWithClient;
-  /** The default is the service. */
-  subtitle?: string;
+  /** For a list that spans several days. */
+  showsDate?: boolean;
+  /** Follows the service. */
+  detailText?: string;
   /** Badges, shown with the allergy and status badges. Must not be a control. */
   trailing?: ReactNode;
   hasDivider?: boolean;
@@ -23,14 +25,18 @@ interface AppointmentRowProps {
 
 export function AppointmentRow({
   appointment,
-  subtitle = appointment.service,
+  showsDate,
+  detailText,
   trailing,
   hasDivider = true,
 }: AppointmentRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { id, client, status } = appointment;
+  const subtitle = [showsDate && formatDate(appointment.start), appointment.service, detailText]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Touchable
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}

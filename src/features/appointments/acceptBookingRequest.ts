@@ -2,6 +2,7 @@ import type { BookingRequest } from '@foilio/domain/entities/scheduling';
 import { findDerivedRecord } from '../../core/database/findDerivedRecord';
 import { getRecord } from '../../core/database/readRecords';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
+import { mentionsAllergy } from '../clientImport/values/mentionsAllergy';
 import { findConflict } from './availability.repository';
 import type { NewAppointment, SaveResult } from './saveAppointment';
 
@@ -10,8 +11,9 @@ export type AcceptedFields = Omit<NewAppointment, 'clientId'> & { clientId: stri
 
 async function findOrCreateClient(writer: RecordWriter, request: BookingRequest) {
   const { id, record } = await findDerivedRecord(writer, 'client', request.id);
-  const { name, phone, createdAt } = request;
-  return record ?? writer.create('client', { name, phone }, { id, createdAt });
+  const { name, phone, message, createdAt } = request;
+  const allergyReview = mentionsAllergy(message) && { notes: message, needsAllergyReview: true };
+  return record ?? writer.create('client', { name, phone, ...allergyReview }, { id, createdAt });
 }
 
 /**

@@ -65,6 +65,7 @@ async function searchSlots(
   candidate: Candidate,
   timeZone: string,
   workingHours: readonly WorkingPeriod[],
+  maxCount: number,
 ): Promise<Instant[]> {
   const slots: Instant[] = [];
   const startDate = toLocalDate(candidate.start, timeZone);
@@ -84,8 +85,8 @@ async function searchSlots(
       appointments: (await listTimings(database, range)).filter(({ id }) => id !== candidate.id),
       timeOff: await listTimeOffInRange(database, range),
     };
-    slots.push(...suggestSlots(query, SUGGESTED_SLOT_COUNT - slots.length));
-    if (slots.length === SUGGESTED_SLOT_COUNT) break;
+    slots.push(...suggestSlots(query, maxCount - slots.length));
+    if (slots.length === maxCount) break;
   }
   return slots;
 }
@@ -96,11 +97,14 @@ export async function findNextSlots(
   candidate: Candidate,
   { timeZone, workingHours }: ScheduleSettings,
   now: Instant,
+  maxCount = SUGGESTED_SLOT_COUNT,
 ): Promise<Instant[]> {
   const upcoming = { ...candidate, start: candidate.start > now ? candidate.start : now };
   const slots =
-    workingHours.length > 0 ? await searchSlots(database, upcoming, timeZone, workingHours) : [];
+    workingHours.length > 0
+      ? await searchSlots(database, upcoming, timeZone, workingHours, maxCount)
+      : [];
   return slots.length > 0
     ? slots
-    : searchSlots(database, upcoming, timeZone, FALLBACK_WORKING_HOURS);
+    : searchSlots(database, upcoming, timeZone, FALLBACK_WORKING_HOURS, maxCount);
 }

@@ -37,7 +37,9 @@ export function useAppointmentUpdate() {
     if (result.outcome === 'saved') return null;
     const candidate = { ...update.baseline, ...update.changes };
     const nextSlots = await findNextSlots(writer, candidate, stylist, writer.now);
-    return { ...update, conflict: result.conflict, nextSlots };
+    // A move to the appointment's own start is no move.
+    const otherSlots = nextSlots.filter(slot => slot !== update.baseline.start);
+    return { ...update, conflict: result.conflict, nextSlots: otherSlots };
   });
 
   function showOutcome(blocked: BlockedUpdate | null, { changes }: Update): void {

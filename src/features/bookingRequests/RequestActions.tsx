@@ -13,6 +13,7 @@ import type { RequestListItem } from './bookingRequests.repository';
 
 interface RequestActionsProps {
   item: RequestListItem;
+  onChooseOtherTime: (request: BookingRequest) => void;
   onDecline: (request: BookingRequest) => void;
   onUndoDecline: (request: BookingRequest) => void;
   onSendDeclineText: (request: BookingRequest) => void;
@@ -39,7 +40,11 @@ function ActionButton({ action, request, variant = 'secondary', onPress }: Actio
   );
 }
 
-function PendingActions({ item: { request, conflict }, onDecline }: RequestActionsProps) {
+function PendingActions({
+  item: { request, conflict },
+  onChooseOtherTime,
+  onDecline,
+}: RequestActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTimeRange } = useFormatters();
@@ -69,7 +74,7 @@ function PendingActions({ item: { request, conflict }, onDecline }: RequestActio
           action="otherTime"
           request={request}
           variant={isAvailable ? 'secondary' : 'primary'}
-          onPress={openForm}
+          onPress={() => onChooseOtherTime(request)}
         />
         {isAvailable && (
           <ActionButton action="accept" request={request} variant="primary" onPress={openForm} />

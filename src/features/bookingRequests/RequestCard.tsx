@@ -1,76 +1,20 @@
 import type { Post } from '@foilio/domain/entities/post';
-import type { BookingRequest } from '@foilio/domain/entities/scheduling';
-import { formatShortDate } from '@foilio/domain/formatters';
-import { formatPhone } from '@foilio/domain/phone';
-import { countMinutesBetween } from '@foilio/domain/time/instant';
 import { formatLocalDate } from '@foilio/domain/time/localDate';
 import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '../../core/session/useNow';
 import { useFormatters, useStylist } from '../../core/session/useStylist';
 import { Card } from '../../ui/components/Card';
-import { IconButton } from '../../ui/components/IconButton';
 import { ListRow } from '../../ui/components/ListRow';
 import { Text } from '../../ui/components/Text';
-import { Row } from '../../ui/layout/Stacks';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { StatusBadge } from '../appointments/StatusBadge';
-import { useSendText } from '../messages/useSendText';
-import { useSmsBody } from '../messages/useSmsBody';
 import { PostPhoto } from '../photos/PostPhoto';
 import type { RequestListItem } from './bookingRequests.repository';
-
-function useRequestAge({ createdAt }: BookingRequest): string {
-  const { t } = useTranslation();
-  const { timeZone } = useStylist();
-  const now = useNow();
-  const minuteCount = Math.floor(countMinutesBetween(createdAt, now));
-  const hourCount = Math.floor(minuteCount / 60);
-  if (minuteCount < 1) return t('today.requests.received.justNow');
-  if (hourCount < 1) return t('today.requests.received.minutes', { count: minuteCount });
-  if (hourCount < 24) return t('today.requests.received.hours', { count: hourCount });
-  return formatShortDate(toLocalDate(createdAt, timeZone), toLocalDate(now, timeZone));
-}
-
-function VisitorHeader({ item: { request, clientsWithSamePhone } }: { item: RequestListItem }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { country } = useStylist();
-  const age = useRequestAge(request);
-  const sendText = useSendText();
-  const createSmsBody = useSmsBody();
-  const { name, phone } = request;
-  const clientNames = clientsWithSamePhone.map(client => client.name).join(', ');
-
-  return (
-    <Row align="flex-start">
-      <View style={styles.visitor}>
-        <Text variant="title" role="heading" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text
-          variant="caption"
-          color="textMuted"
-          selectable
-        >{`${formatPhone(phone, country)} · ${age}`}</Text>
-        {clientNames ? (
-          <Text variant="caption" color="accentText" numberOfLines={2}>
-            {t('today.requests.samePhone', { names: clientNames })}
-          </Text>
-        ) : null}
-      </View>
-      <IconButton
-        icon="message-text-outline"
-        label={t('today.requests.reply', { name })}
-        onPress={() => void sendText(phone, createSmsBody('requestReply', name))}
-      />
-    </Row>
-  );
-}
+import { VisitorHeader } from './VisitorHeader';
 
 /** Shows the appointment's time once there is one, because it can differ from the request's. */
 function RequestedTime({ item: { request, appointment } }: { item: RequestListItem }) {
@@ -158,7 +102,6 @@ export function RequestCard({ item, children }: { item: RequestListItem; childre
 
 const useStyles = createStyles(colors => ({
   card: { marginTop: spacing.sm },
-  visitor: { flex: 1 },
   details: {
     paddingHorizontal: spacing.sm,
     borderRadius: radii.button,

@@ -1,6 +1,7 @@
 import type { Post } from '@foilio/domain/entities/post';
 import type { Appointment, BookingRequest } from '@foilio/domain/entities/scheduling';
-import { NO_PROCESSING_GAP } from '@foilio/domain/scheduling/processingGap';
+import type { AppointmentTiming } from '@foilio/domain/scheduling/conflicts';
+import { DEFAULT_TIMING, pickTiming } from '@foilio/domain/scheduling/processingGap';
 import type { SqlExecutor } from '../../core/database/Database';
 import { countRecords, findRecord, listRecords } from '../../core/database/readRecords';
 import type { TableName } from '../../core/database/TableName';
@@ -9,7 +10,6 @@ import type { RecordWriter } from '../../core/sync/RecordWriter';
 import type { AppointmentWithClient } from '../appointments/appointments.repository';
 import { findConflict } from '../appointments/availability.repository';
 import { findClientsByPhone, type ClientSummary } from '../clients/clientSummary';
-import { DEFAULT_DURATION_MIN } from '../services/serviceForm';
 
 export type RequestStatus = BookingRequest['status'];
 
@@ -47,32 +47,34 @@ export function countPendingRequests(database: SqlExecutor): Promise<number> {
   return countRecords(database, 'bookingRequest', `WHERE ${STATUS_CONDITIONS.pending}`);
 }
 
-/** Newest first. A request that has an appointment is accepted, whatever its stored status. */
+/**
+ * Pending requests come in the order that they need an answer, and the others newest first. A
+ * request that has an appointment is accepted, whatever its stored status.
+ */
 export async function listRequests(
   database: SqlExecutor,
   status: RequestStatus,
   { limit, offset }: Page,
 ): Promise<BookingRequest[]> {
-  const clauses = `WHERE ${STATUS_CONDITIONS[status]} ORDER BY createdAt DESC, id LIMIT ? OFFSET ?`;
+  const order = status === 'pending' ? 'preferredStart, createdAt' : 'createdAt DESC';
+  const clauses = `WHERE ${STATUS_CONDITIONS[status]} ORDER BY ${order}, id LIMIT ? OFFSET ?`;
   const requests = await listRecords(database, 'bookingRequest', clauses, [limit, offset]);
   return requests.map(request => ({ ...request, status }));
 }
 
 export async function readPendingRequests(database: SqlExecutor) {
   return {
-    newest: await listRequests(database, 'pending', { limit: PREVIEW_COUNT, offset: 0 }),
+    earliest: await listRequests(database, 'pending', { limit: PREVIEW_COUNT, offset: 0 }),
     totalCount: await countPendingRequests(database),
   };
 }
 
-async function findRequestConflict(database: SqlExecutor, request: BookingRequest) {
-  const service = request.serviceId && (await findRecord(database, 'service', request.serviceId));
-  const { durationMin, processingOffsetMin, processingDurationMin } = service || {
-    durationMin: DEFAULT_DURATION_MIN,
-    ...NO_PROCESSING_GAP,
-  };
-  const start = request.preferredStart;
-  return findConflict(database, { start, durationMin, processingOffsetMin, processingDurationMin });
+export async function readRequestTiming(
+  database: SqlExecutor,
+  { serviceId, preferredStart }: BookingRequest,
+): Promise<AppointmentTiming> {
+  const service = serviceId === null ? null : await findRecord(database, 'service', serviceId);
+  return { ...pickTiming(service ?? DEFAULT_TIMING), start: preferredStart };
 }
 
 export async function listRequestItems(
@@ -102,7 +104,9 @@ export async function listRequestItems(
       post: posts.find(post => post.id === request.postId) ?? null,
       appointment:
         appointments.find(({ bookingRequestId }) => bookingRequestId === request.id) ?? null,
-      conflict: isPending ? await findRequestConflict(database, request) : null,
+      conflict: isPending
+        ? await findConflict(database, await readRequestTiming(database, request))
+        : null,
       clientsWithSamePhone: isPending ? await findClientsByPhone(database, request.phone) : [],
     });
   }

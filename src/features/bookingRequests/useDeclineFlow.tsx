@@ -57,13 +57,13 @@ export function useDeclineFlow() {
 
   const declinedSheet = declinedRequest && (
     <Sheet
-      title={t('today.requests.declinedSheet.title')}
+      title={t('today.requests.declinedTitle')}
       isVisible={isSheetVisible}
       onClose={() => closeSheet(null)}
       onClosed={() => actionAfterClose.current?.(declinedRequest)}
     >
       <Text color="textMuted">
-        {t('today.requests.declinedSheet.message', {
+        {t('today.requests.replyHint', {
           firstName: getFirstName(declinedRequest.name),
         })}
       </Text>

@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../../ui/tokens';
 import type { Direction } from './calendarPeriod';
+import { getSwipeDirection } from './getSwipeDirection';
 
-const ACTIVATION_DISTANCE = 20;
-const COMMIT_DISTANCE = 70;
-const COMMIT_VELOCITY = 600;
+// Android's scroll view claims a touch after 8 points of vertical movement, so this stays near that.
+const ACTIVATION_DISTANCE = 12;
 const FADE_DISTANCE = 400;
 
 interface SwipeAreaProps {
@@ -32,10 +32,8 @@ export function SwipeArea({ onSwipe, style, children }: SwipeAreaProps) {
       offsetX.set(translationX);
     })
     .onEnd(({ translationX, velocityX }, isSuccessful) => {
-      const isCommitted =
-        Math.abs(translationX) > COMMIT_DISTANCE || Math.abs(velocityX) > COMMIT_VELOCITY;
-      if (isSuccessful && isCommitted) {
-        const direction = translationX < 0 ? 1 : -1;
+      const direction = isSuccessful ? getSwipeDirection(translationX, velocityX) : null;
+      if (direction !== null) {
         scheduleOnRN(onSwipe, direction);
         // The new period slides in from the opposite side.
         offsetX.set(direction * FADE_DISTANCE * 0.5);
@@ -45,7 +43,9 @@ export function SwipeArea({ onSwipe, style, children }: SwipeAreaProps) {
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={[style, slideStyle]}>{children}</Animated.View>
+      <Animated.View collapsable={false} style={[style, slideStyle]}>
+        {children}
+      </Animated.View>
     </GestureDetector>
   );
 }

@@ -1,22 +1,27 @@
 import type { DateRange, LocalDate } from '@foilio/domain/time/localDate';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useToday } from '../../core/session/useNow';
 import { spacing } from '../../ui/tokens';
 import { DayCell } from './DayCell';
 import { useCalendarDays } from './useCalendarDays';
 
-interface WeekStripProps {
+interface WeekStripProps extends Pick<ViewProps, 'style' | 'testID'> {
   weekRange: DateRange;
   selectedDate: LocalDate | null;
   onSelectDate: (date: LocalDate) => void;
-  style: StyleProp<ViewStyle>;
 }
 
-export function WeekStrip({ weekRange, selectedDate, onSelectDate, style }: WeekStripProps) {
+export function WeekStrip({
+  weekRange,
+  selectedDate,
+  onSelectDate,
+  style,
+  testID,
+}: WeekStripProps) {
   const today = useToday();
   const days = useCalendarDays(weekRange);
   return (
-    <View style={[styles.strip, style]}>
+    <View testID={testID} style={[styles.strip, style]}>
       {days.map(day => (
         <DayCell
           key={day.date}

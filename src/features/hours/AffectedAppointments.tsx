@@ -2,7 +2,6 @@ import type { InstantRange } from '@foilio/domain/time/timeZone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocalQuery } from '../../core/query/useLocalQuery';
-import { useFormatters } from '../../core/session/useStylist';
 import { Banner } from '../../ui/components/Banner';
 import { Text } from '../../ui/components/Text';
 import { AppointmentRow } from '../appointments/AppointmentRow';
@@ -16,7 +15,6 @@ const MAX_ROW_COUNT = 20;
 /** The booked appointments inside time off. Saving the time off does not change them. */
 export function AffectedAppointments({ range }: { range: InstantRange }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const appointments = useLocalQuery({
     queryKey: ['appointments', range],
     tables: APPOINTMENT_TABLES,
@@ -43,13 +41,7 @@ export function AffectedAppointments({ range }: { range: InstantRange }) {
         message={t('today.timeOff.appointmentsAdvice', { count: appointments.length })}
       />
       {appointments.slice(0, MAX_ROW_COUNT).map(appointment => (
-        <AppointmentRow
-          key={appointment.id}
-          appointment={appointment}
-          subtitle={[formatDate(appointment.start), appointment.service]
-            .filter(Boolean)
-            .join(' · ')}
-        />
+        <AppointmentRow key={appointment.id} appointment={appointment} showsDate />
       ))}
       {appointments.length > MAX_ROW_COUNT && (
         <Text variant="caption" color="textMuted" isCentered>

@@ -1,41 +1,38 @@
-import type { Client } from '@foilio/domain/entities/clientBook';
 import type { Appointment } from '@foilio/domain/entities/scheduling';
-import { fillSmsTemplate } from '@foilio/domain/smsTemplate';
 import { useTranslation } from 'react-i18next';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
-import { useFormatters, useStylist } from '../../core/session/useStylist';
-import { Button, type ButtonProps } from '../../ui/components/Button';
+import { useFormatters } from '../../core/session/useStylist';
+import { Button } from '../../ui/components/Button';
 import { Text } from '../../ui/components/Text';
 import { Column } from '../../ui/layout/Stacks';
 import { markConfirmationSent } from './confirmations.repository';
+import type { ConfirmationText } from './confirmationText';
 import { useSendText } from './useSendText';
 
 interface SendConfirmationButtonProps {
   appointment: Pick<Appointment, 'id' | 'start' | 'confirmationSentAt' | 'confirmedStart'>;
-  client: Pick<Client, 'name' | 'phone'> | null;
-  variant?: ButtonProps['variant'];
+  /** Null when the client has no phone. */
+  text: ConfirmationText | null;
+  isPrimary?: boolean;
 }
 
 export function SendConfirmationButton({
   appointment,
-  client,
-  variant = 'secondary',
+  text,
+  isPrimary,
 }: SendConfirmationButtonProps) {
   const { t } = useTranslation();
-  const stylist = useStylist();
   const { formatDateTime } = useFormatters();
   const sendText = useSendText();
   const markSent = useWriteMutation(markConfirmationSent);
   const { start, confirmationSentAt, confirmedStart } = appointment;
 
   function sendConfirmation(): void {
-    if (!client?.phone) return;
-    const body = fillSmsTemplate(stylist.smsTemplate, stylist, { name: client.name, start });
-    void sendText(client.phone, body, () => markSent.mutate(appointment));
+    if (text) void sendText(text.phone, text.body, () => markSent.mutate(appointment));
   }
 
   function getHint(): string | null {
-    if (!client?.phone) return t('today.messages.noPhone');
+    if (!text) return t('today.messages.noPhone');
     if (confirmationSentAt === null) return null;
     return confirmedStart === start
       ? t('today.messages.confirmationSent', { sentAt: formatDateTime(confirmationSentAt) })
@@ -48,8 +45,9 @@ export function SendConfirmationButton({
       <Button
         label={t('today.messages.sendConfirmation')}
         icon="message-text-outline"
-        variant={variant}
-        isDisabled={!client?.phone}
+        variant={isPrimary ? 'primary' : 'secondary'}
+        isSmall={!isPrimary}
+        isDisabled={!text}
         onPress={sendConfirmation}
       />
       {hint !== null && (

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../core/device/DeviceServices';
 import type { messages } from '../../core/i18n/en/today/messages';
 import { useStylist } from '../../core/session/useStylist';
+import { getPublicPageUrl } from '../shareLink/publicPageUrl';
 
-export type SmsTemplateName = keyof typeof messages.smsTemplates;
+type SmsTemplateName = keyof typeof messages.smsTemplates;
 
 /** Fills the built-in templates. `start` defaults to the current time. */
 export function useSmsBody() {
   const { t } = useTranslation();
-  const { clock } = useDevice();
+  const { clock, configuration } = useDevice();
   const stylist = useStylist();
 
   return function createSmsBody(
@@ -18,7 +19,8 @@ export function useSmsBody() {
     name: string,
     start: Instant = toInstant(clock.getNowMs()),
   ): string {
-    const template = t(`today.messages.smsTemplates.${templateName}`);
+    const pageUrl = getPublicPageUrl(configuration.serverUrl, stylist.handle);
+    const template = t(`today.messages.smsTemplates.${templateName}`, { pageUrl });
     return fillSmsTemplate(template, stylist, { name, start });
   };
 }

@@ -1,11 +1,10 @@
 import type { Service } from '@foilio/domain/entities/scheduling';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../core/session/useStylist';
 import { Icon } from '../../ui/components/Icon';
 import { ListRow } from '../../ui/components/ListRow';
-import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
 import { describeService } from './describeService';
+import { ServicePrice } from './ServicePrice';
 
 interface StarterServiceRowProps {
   service: Omit<Service, 'id' | 'isPublic' | 'createdAt' | 'updatedAt'>;
@@ -23,7 +22,6 @@ export function StarterServiceRow({
   onToggle,
 }: StarterServiceRowProps) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
   const isChecked = isSelected || isOnMenu;
   return (
     <Touchable role="checkbox" aria-checked={isChecked} disabled={isOnMenu} onPress={onToggle}>
@@ -39,11 +37,7 @@ export function StarterServiceRow({
         }
         trailing={
           service.priceCents !== null &&
-          !isOnMenu && (
-            <Text variant="bodyStrong" isTabular>
-              {formatPrice(service.priceCents)}
-            </Text>
-          )
+          !isOnMenu && <ServicePrice priceCents={service.priceCents} />
         }
         hasDivider={hasDivider}
       />

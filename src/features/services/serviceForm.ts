@@ -1,10 +1,10 @@
 import { serviceSchema, type Service } from '@foilio/domain/entities/scheduling';
 import { formatAmountInput } from '@foilio/domain/parseAmount';
 import type { ServiceTiming } from '@foilio/domain/scheduling/conflicts';
+import { DEFAULT_TIMING, pickTiming } from '@foilio/domain/scheduling/processingGap';
 import { z } from 'zod';
 import { createAmountInputSchema } from '../../core/forms/inputSchemas';
 
-export const DEFAULT_DURATION_MIN = 60;
 export const MAX_REBOOK_INTERVAL_WEEKS = 52;
 
 /** A `rebookIntervalWeeks` of 0 means none. */
@@ -25,11 +25,7 @@ export function getServiceFormValues(service: Service | null, decimalSeparator: 
   return {
     name: service?.name ?? '',
     price: priceCents === null ? '' : formatAmountInput(priceCents, decimalSeparator),
-    timing: {
-      durationMin: service?.durationMin ?? DEFAULT_DURATION_MIN,
-      processingOffsetMin: service?.processingOffsetMin ?? null,
-      processingDurationMin: service?.processingDurationMin ?? null,
-    },
+    timing: pickTiming(service ?? DEFAULT_TIMING),
     rebookIntervalWeeks: service?.rebookIntervalWeeks ?? 0,
     isPublic: service?.isPublic ?? true,
   };

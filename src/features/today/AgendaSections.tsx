@@ -95,7 +95,7 @@ export function RemainingSection({
         <AppointmentRow
           key={appointment.id}
           appointment={appointment}
-          subtitle={[appointment.service, getTimingNote(appointment)].filter(Boolean).join(' · ')}
+          detailText={getTimingNote(appointment)}
           trailing={
             birthdayClientIds.includes(appointment.clientId) && (
               <Badge icon="cake-variant" label={t('today.agenda.birthday')} />

@@ -10,9 +10,10 @@ import { Icon, type IconName } from '../../ui/components/Icon';
 import { Text } from '../../ui/components/Text';
 import { Row } from '../../ui/layout/Stacks';
 import { useColor } from '../../ui/theme';
-import { overlayColors, radii } from '../../ui/tokens';
+import { overlayColors, radii, spacing } from '../../ui/tokens';
 import type { AppointmentWithClient } from '../appointments/appointments.repository';
 import { FeaturedAppointment } from './FeaturedAppointment';
+import { useTodayVisits } from './useTodayVisits';
 
 interface HeroMessageProps {
   icon: IconName | 'spinner';
@@ -84,26 +85,38 @@ interface HeroContentProps {
 export function HeroContent({ agenda: { featured, closed }, hasSynced }: HeroContentProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const visitCount = useTodayVisits()?.visitCount ?? 0;
   if (featured) return <FeaturedAppointment appointment={featured} />;
   if (!hasSynced) return <FirstSyncMessage />;
 
-  const addButton = (
-    <Button
-      label={t('today.hero.addAppointment')}
-      icon="plus"
-      variant="heroPrimary"
-      isSmall
-      onPress={() => navigation.navigate('AppointmentEdit')}
-    />
+  const addButtons = (
+    <Row align="stretch" style={styles.buttons}>
+      <Button
+        label={t('today.hero.addAppointment')}
+        icon="plus"
+        variant="heroPrimary"
+        isSmall
+        style={styles.button}
+        onPress={() => navigation.navigate('AppointmentEdit')}
+      />
+      <Button
+        label={t('common.walkIn')}
+        icon="walk"
+        variant="heroSecondary"
+        isSmall
+        style={styles.button}
+        onPress={() => navigation.navigate('VisitLog')}
+      />
+    </Row>
   );
   if (closed.length === 0) {
     return (
       <HeroMessage
         icon="seat-outline"
         title={t('today.hero.emptyTitle')}
-        message={t('today.hero.emptyMessage')}
+        message={t('today.hero.emptyMessage', { count: visitCount })}
       >
-        {addButton}
+        {addButtons}
       </HeroMessage>
     );
   }
@@ -114,7 +127,7 @@ export function HeroContent({ agenda: { featured, closed }, hasSynced }: HeroCon
       title={t('today.hero.finishedTitle')}
       message={t('today.hero.finishedMessage', { count })}
     >
-      {addButton}
+      {addButtons}
     </HeroMessage>
   );
 }
@@ -129,4 +142,6 @@ const styles = StyleSheet.create({
     backgroundColor: overlayColors.heroSurface,
   },
   text: { flex: 1, gap: 2 },
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -12,7 +12,7 @@ export interface AppointmentEditParams {
   isRebook?: boolean;
   /** With `isRebook`, the appointment to prefill from instead of the last one. */
   sourceAppointmentId?: string;
-  /** Accepts that request. */
+  /** Accepts that request, at `start` when it is given. */
   bookingRequestId?: string;
 }
 

@@ -6,8 +6,8 @@ export type WorkdayRoutes = {
   ServiceEdit: { serviceId?: string } | undefined;
   StarterServices: undefined;
   WorkingHours: undefined;
-  /** 0 is Sunday. */
-  WorkingDayEdit: { weekday: number };
+  /** 0 is Sunday. `otherWeekdays` start selected to get the same hours. */
+  WorkingDayEdit: { weekday: number; otherWeekdays?: number[] };
   /** `date` is the first day of new time off. */
   TimeOffEdit: { timeOffId?: string; date?: LocalDate } | undefined;
   MessageTemplate: undefined;

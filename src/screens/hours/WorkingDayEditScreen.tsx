@@ -35,7 +35,7 @@ export function WorkingDayEditScreen({ route }: ScreenProps<'WorkingDayEdit'>) {
       // Until any hours are set, the only reason to open a day is to add some.
       isOpen: savedRanges.length > 0 || workingHours.length === 0,
       ranges: savedRanges.length > 0 ? savedRanges : DEFAULT_RANGES,
-      otherWeekdays: [] as number[],
+      otherWeekdays: route.params.otherWeekdays ?? [],
     };
   });
   const [draft, setDraft] = useState(initialDraft);

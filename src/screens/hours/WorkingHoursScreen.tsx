@@ -11,12 +11,11 @@ import { Text } from '../../ui/components/Text';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
 
-const TUESDAY = 2;
+const TUESDAY_TO_SATURDAY = { weekday: 2, otherWeekdays: [3, 4, 5, 6] };
 
 export function WorkingHoursScreen({ navigation }: ScreenProps<'WorkingHours'>) {
   const { t } = useTranslation();
   const hasHours = useStylist().workingHours.length > 0;
-  const openDay = (weekday: number) => navigation.navigate('WorkingDayEdit', { weekday });
 
   return (
     <Screen
@@ -39,10 +38,14 @@ export function WorkingHoursScreen({ navigation }: ScreenProps<'WorkingHours'>) 
           title={t('today.hours.empty.title')}
           message={t('today.hours.empty.message')}
         >
-          <Button label={t('today.hours.empty.action')} isSmall onPress={() => openDay(TUESDAY)} />
+          <Button
+            label={t('today.hours.empty.action')}
+            isSmall
+            onPress={() => navigation.navigate('WorkingDayEdit', TUESDAY_TO_SATURDAY)}
+          />
         </Banner>
       )}
-      <WeeklyHoursCard onPressDay={openDay} />
+      <WeeklyHoursCard onPressDay={weekday => navigation.navigate('WorkingDayEdit', { weekday })} />
       <MinimumNoticeField />
       <Section title={t('today.timeOff.title')}>
         <TimeOffList onPress={timeOffId => navigation.navigate('TimeOffEdit', { timeOffId })} />

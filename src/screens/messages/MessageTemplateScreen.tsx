@@ -1,13 +1,10 @@
 import { DEFAULT_SMS_TEMPLATE, stylistSchema } from '@foilio/domain/entities/stylist';
 import {
-  fillSmsTemplate,
   findUnknownPlaceholder,
   insertPlaceholder,
   SMS_PLACEHOLDERS,
   type SmsPlaceholder,
 } from '@foilio/domain/smsTemplate';
-import { addDays } from '@foilio/domain/time/localDate';
-import { resolveOrShiftLocalDateTime } from '@foilio/domain/time/timeZone';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,22 +12,17 @@ import { z } from 'zod';
 import { useZodForm } from '../../core/forms/useZodForm';
 import { i18n } from '../../core/i18n/i18n';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
-import { useToday } from '../../core/session/useNow';
 import { useStylist } from '../../core/session/useStylist';
-import { MessageBubble } from '../../features/messages/MessageBubble';
-import { Avatar } from '../../ui/components/Avatar';
+import { TemplatePreview } from '../../features/messages/TemplatePreview';
 import { Button } from '../../ui/components/Button';
-import { Card } from '../../ui/components/Card';
 import { Chip } from '../../ui/components/Chip';
 import { ChipRow } from '../../ui/components/ChipRow';
-import { Text } from '../../ui/components/Text';
 import { TextButton } from '../../ui/components/TextButton';
 import { Field } from '../../ui/forms/Field';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
-import { Column, Row } from '../../ui/layout/Stacks';
 import { showToast } from '../../ui/overlays/toast';
 
 const formSchema = z.object({
@@ -43,29 +35,6 @@ const formSchema = z.object({
       if (token) context.addIssue(i18n.t('today.messages.template.unknownPlaceholder', { token }));
     }),
 });
-
-function TemplatePreview({ template }: { template: string }) {
-  const { t } = useTranslation();
-  const stylist = useStylist();
-  const date = addDays(useToday(), 1);
-  const recipient = {
-    name: t('today.messages.template.exampleName'),
-    start: resolveOrShiftLocalDateTime({ date, time: '10:00' }, stylist.timeZone),
-  };
-  return (
-    <Card>
-      <Row>
-        <Avatar name={recipient.name} size={36} />
-        <Column isFlexible>
-          <Text variant="overline" color="accentText">
-            {t('today.messages.template.preview')}
-          </Text>
-        </Column>
-      </Row>
-      <MessageBubble body={fillSmsTemplate(template, stylist, recipient).trim() || '…'} />
-    </Card>
-  );
-}
 
 export function MessageTemplateScreen() {
   const { t } = useTranslation();

@@ -1,57 +1,21 @@
-import { getFirstName } from '@foilio/domain/text';
-import { addDays, formatLocalDate } from '@foilio/domain/time/localDate';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../core/session/useNow';
 import { MessageBubble } from '../../features/messages/MessageBubble';
-import { useSendText } from '../../features/messages/useSendText';
 import { useSmsBody } from '../../features/messages/useSmsBody';
+import { ReminderButtons } from '../../features/reminders/ReminderButtons';
+import { FinishedBanner, ReminderProgress } from '../../features/reminders/ReminderProgress';
 import { ReminderRow } from '../../features/reminders/ReminderRow';
 import type { Reminder } from '../../features/reminders/reminders.repository';
 import { useReminderSteps } from '../../features/reminders/useReminderSteps';
 import { useTomorrowReminders } from '../../features/reminders/useTomorrowReminders';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { EmptyState } from '../../ui/components/EmptyState';
-import { ProgressBar } from '../../ui/components/ProgressBar';
 import { Section } from '../../ui/components/Section';
-import { Text } from '../../ui/components/Text';
 import { TextButton } from '../../ui/components/TextButton';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
-import { Column, Row } from '../../ui/layout/Stacks';
-
-function ReminderProgress({ reminders }: { reminders: Reminder[] }) {
-  const { t } = useTranslation();
-  const date = formatLocalDate(addDays(useToday(), 1), 'MMMM D');
-  const remindedCount = reminders.filter(({ isSent }) => isSent).length;
-  const label = t('today.reminders.progress', { remindedCount, totalCount: reminders.length });
-  return (
-    <Column gap="xs">
-      <Text variant="overline" color="accentText">
-        {t('today.reminders.tomorrow', { date })}
-      </Text>
-      <Text variant="title" aria-live="polite">
-        {label}
-      </Text>
-      <ProgressBar progress={remindedCount / reminders.length} label={label} />
-    </Column>
-  );
-}
-
-function FinishedBanner({ unsentCount }: { unsentCount: number }) {
-  const { t } = useTranslation();
-  return unsentCount === 0 ? (
-    <Banner tone="success" icon="check-circle" message={t('today.reminders.finished.all')} />
-  ) : (
-    <Banner
-      tone="accent"
-      icon="information-outline"
-      message={t('today.reminders.finished.partial', { count: unsentCount })}
-    />
-  );
-}
+import { Column } from '../../ui/layout/Stacks';
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   const { t } = useTranslation();
@@ -59,7 +23,6 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   const { currentReminder, selectReminder, skipReminder, setReminderSent } = useReminderSteps(
     reminders ?? [],
   );
-  const sendText = useSendText();
   const createSmsBody = useSmsBody();
   const header = <Header title={t('today.reminders.title')} />;
 
@@ -81,38 +44,6 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
     return createSmsBody('reminder', client.name, appointment.start);
   }
 
-  function renderStepActions(reminder: Reminder) {
-    const { id: clientId, name, phone } = reminder.client;
-    return (
-      <Row align="stretch">
-        <Button
-          label={t('today.reminders.skip')}
-          variant="secondary"
-          onPress={() => skipReminder(reminder)}
-        />
-        {phone ? (
-          <Button
-            label={t(reminder.isSent ? 'today.reminders.sendAgain' : 'today.reminders.send', {
-              firstName: getFirstName(name),
-            })}
-            icon="message-text-outline"
-            isFlexible
-            onPress={() =>
-              void sendText(phone, createBody(reminder), () => setReminderSent(reminder, true))
-            }
-          />
-        ) : (
-          <Button
-            label={t('today.reminders.addPhone')}
-            icon="phone-plus-outline"
-            isFlexible
-            onPress={() => navigation.navigate('ClientEdit', { clientId })}
-          />
-        )}
-      </Row>
-    );
-  }
-
   return (
     <Screen
       // A new step starts at the top, also after a tap far down the list.
@@ -120,7 +51,12 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
       header={header}
       footer={
         currentReminder ? (
-          renderStepActions(currentReminder)
+          <ReminderButtons
+            reminder={currentReminder}
+            body={createBody(currentReminder)}
+            onSkip={() => skipReminder(currentReminder)}
+            onSent={() => setReminderSent(currentReminder, true)}
+          />
         ) : (
           <Button label={t('common.done')} onPress={navigation.goBack} />
         )

@@ -2,8 +2,8 @@ import type { Service } from '@foilio/domain/entities/scheduling';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../core/session/useStylist';
 import { describeService } from '../../features/services/describeService';
+import { ServicePrice } from '../../features/services/ServicePrice';
 import { useServices } from '../../features/services/useServices';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Badge } from '../../ui/components/Badge';
@@ -19,7 +19,6 @@ import { spacing } from '../../ui/tokens';
 
 function ServiceRow({ service, onPress }: { service: Service; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
   return (
     <ListRow
       title={service.name}
@@ -32,10 +31,12 @@ function ServiceRow({ service, onPress }: { service: Service; onPress: () => voi
       }
       trailing={
         <Column gap="xs" style={styles.trailing}>
-          {service.priceCents !== null && (
-            <Text variant="bodyStrong" isTabular>
-              {formatPrice(service.priceCents)}
+          {service.priceCents === null ? (
+            <Text variant="label" color="accentText">
+              {t('today.services.addPrice')}
             </Text>
+          ) : (
+            <ServicePrice priceCents={service.priceCents} />
           )}
           {!service.isPublic && <Badge label={t('today.services.hidden')} tone="neutral" />}
         </Column>

@@ -28,6 +28,7 @@ import { HeroContent } from '../../features/today/HeroContent';
 import { OverlapBanner } from '../../features/today/OverlapBanner';
 import { TodayHero } from '../../features/today/TodayHero';
 import { TodayScrollView } from '../../features/today/TodayScrollView';
+import { RevenueCard, WalkInSection } from '../../features/today/VisitSections';
 import { useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
 import { spacing } from '../../ui/tokens';
@@ -71,6 +72,7 @@ export function TodayScreen() {
               onPressBirthdays={scrollToBirthdays}
             />
           )}
+          <RevenueCard />
           <AwaitingCheckoutSection appointments={agenda.awaitingCheckout} />
           {agenda.remaining.length > 0 && (
             <RemainingSection
@@ -78,6 +80,7 @@ export function TodayScreen() {
               birthdayClientIds={birthdayClients.map(client => client.id)}
             />
           )}
+          <WalkInSection />
           <SetupChecklist />
           {isLoaded && hasSynced && agenda.remaining.length === 0 && <TomorrowSection />}
           <RemindersCard />
@@ -86,7 +89,7 @@ export function TodayScreen() {
               <BirthdaySection clients={birthdayClients} />
             </View>
           )}
-          <PendingRequestSection requests={pendingRequests?.newest ?? []} />
+          <PendingRequestSection requests={pendingRequests?.earliest ?? []} />
           <RebookDueSection />
           <ClosedSection appointments={agenda.closed} />
         </Column>

@@ -66,6 +66,7 @@ export const appointments = {
   request: {
     heading: 'Booking request',
     expired: 'The time they asked for has passed, so your next open time is filled in.',
+    mentionsAllergy: 'Their message may mention an allergy. Add it to their client card.',
     samePhone: 'Clients with this number',
     newClient: 'New client',
     newClientNamed: 'New client: {{name}}',
@@ -77,6 +78,8 @@ export const appointments = {
     confirmed: 'Confirmed',
     repeats: 'Repeats',
     bookedOnline: 'Booked online',
+    noShowCount_one: 'Missed 1 before',
+    noShowCount_other: 'Missed {{count}} before',
     overlapTitle: 'Double-booked.',
     overlapMessage: '{{name}} is also booked {{timeRange}}. Move or cancel one.',
     checkOut: 'Check out',

@@ -32,7 +32,9 @@ export const today = {
     checkOut: 'Check out',
     addAppointment: 'Add appointment',
     emptyTitle: 'No appointments today',
-    emptyMessage: 'Your chair is free all day.',
+    emptyMessage_zero: 'Your chair is free all day.',
+    emptyMessage_one: '1 client in the chair so far.',
+    emptyMessage_other: '{{count}} clients in the chair so far.',
     finishedTitle: 'That’s a wrap',
     finishedMessage_zero: 'Nobody else is booked today.',
     finishedMessage_one: '1 client checked out today.',
@@ -62,6 +64,12 @@ export const today = {
     inProgress: 'here now',
     duringGap: 'while {{firstName}} processes',
     birthday: 'Birthday',
+  },
+  visits: {
+    revenueTitle: 'Today so far',
+    visitCount_one: '1 visit',
+    visitCount_other: '{{count}} visits',
+    walkIns: 'Walk-ins',
   },
   overlaps: {
     title: 'Double-booked.',

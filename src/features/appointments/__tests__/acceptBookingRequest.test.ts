@@ -50,6 +50,15 @@ describe('on one device', () => {
     });
   });
 
+  it('flags a new client whose message mentions an allergy', async () => {
+    const message = 'I am allergic to latex';
+    const { appointment } = await acceptRequest(salon, (await createRequest({ message })).id);
+    expect(await getRecord(salon.database, 'client', appointment.clientId)).toMatchObject({
+      notes: message,
+      needsAllergyReview: true,
+    });
+  });
+
   it('adds the visitor as a new client', async () => {
     const { appointment } = await acceptRequest(salon, request.id);
     expect(await getRecord(salon.database, 'client', appointment.clientId)).toMatchObject({

@@ -63,6 +63,13 @@ describe('a rebooking', () => {
     });
   });
 
+  it('opens as a new appointment today for a client without history', async () => {
+    expect(await loadRebookDraft()).toMatchObject({
+      mode: 'create',
+      values: { clientId: salon.client.id, date: '2027-04-13' },
+    });
+  });
+
   it('ignores a cancelled appointment', async () => {
     await salon.insertAppointment('09:00', 30, { service: 'Trim' });
     await salon.insertAppointment('10:00', 60, { service: 'Gloss', status: 'cancelled' });
@@ -99,7 +106,7 @@ describe('a rebooking', () => {
 });
 
 describe('a booking request', () => {
-  async function loadRequestDraft(overrides) {
+  async function loadRequestDraft(overrides, params = {}) {
     const { id } = await salon.createRecord('bookingRequest', {
       stylistHandle: 'juniper-hair',
       name: 'Lily Chen',
@@ -108,7 +115,7 @@ describe('a booking request', () => {
       service: 'Gloss',
       ...overrides,
     });
-    return loadDraft({ bookingRequestId: id });
+    return loadDraft({ bookingRequestId: id, ...params });
   }
 
   it('takes the timing of its service', async () => {
@@ -124,12 +131,30 @@ describe('a booking request', () => {
   it('suggests a client with the same phone without selecting them', async () => {
     expect(await loadRequestDraft({})).toMatchObject({
       suggestedClients: [{ name: 'Maya Chen' }],
-      values: { clientId: null },
+      values: { clientId: null, addsClient: false },
     });
   });
 
   it('selects a client whose phone and name both match', async () => {
     expect((await loadRequestDraft({ name: 'maya chen' })).values.clientId).toBe(salon.client.id);
+  });
+
+  it('selects a client whose phone and first name match', async () => {
+    expect((await loadRequestDraft({ name: 'máya' })).values.clientId).toBe(salon.client.id);
+  });
+
+  it('selects nobody when two clients share the phone and the first name', async () => {
+    await salon.createRecord('client', { name: 'Maya Lopez', phone: salon.client.phone });
+    expect((await loadRequestDraft({ name: 'Maya' })).values.clientId).toBeNull();
+  });
+
+  it('adds a client when no client has the phone', async () => {
+    expect((await loadRequestDraft({ phone: '+17735550142' })).values.addsClient).toBe(true);
+  });
+
+  it('opens on a start that was chosen instead of the preferred one', async () => {
+    const { values } = await loadRequestDraft({}, { start: getInstant('11:00', '2027-04-16') });
+    expect(values).toMatchObject({ date: '2027-04-16', time: '11:00' });
   });
 
   it('opens on the next available slot when the preferred start has passed', async () => {

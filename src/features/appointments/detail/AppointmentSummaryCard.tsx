@@ -1,4 +1,3 @@
-import type { Appointment } from '@foilio/domain/entities/scheduling';
 import { formatDuration } from '@foilio/domain/formatters';
 import { addMinutes } from '@foilio/domain/time/instant';
 import { formatLocalDate } from '@foilio/domain/time/localDate';
@@ -15,6 +14,7 @@ import { Text } from '../../../ui/components/Text';
 import { Row } from '../../../ui/layout/Stacks';
 import { spacing } from '../../../ui/tokens';
 import { StatusBadge } from '../StatusBadge';
+import type { AppointmentDetail } from './loadAppointmentDetail';
 
 function SummaryLine({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -27,7 +27,8 @@ function SummaryLine({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-export function AppointmentSummaryCard({ appointment }: { appointment: Appointment }) {
+export function AppointmentSummaryCard({ detail }: { detail: AppointmentDetail }) {
+  const { appointment, earlierNoShowCount } = detail;
   const { t } = useTranslation();
   const { timeZone } = useStylist();
   const { formatTimeRange, formatPrice } = useFormatters();
@@ -62,16 +63,25 @@ export function AppointmentSummaryCard({ appointment }: { appointment: Appointme
           })}
         />
       )}
+      {appointment.note ? <SummaryLine icon="note-text-outline" text={appointment.note} /> : null}
       <Row gap="xs" style={styles.badges}>
-        <StatusBadge status={status} />
-        {status === 'booked' && appointment.confirmedStart === start && (
+        {status === 'booked' && appointment.confirmedStart === start ? (
           <Badge tone="success" icon="check" label={t('appointments.detail.confirmed')} />
+        ) : (
+          <StatusBadge status={status} />
         )}
         {appointment.seriesId !== null && (
           <Badge tone="neutral" icon="repeat" label={t('appointments.detail.repeats')} />
         )}
         {appointment.bookingRequestId !== null && (
           <Badge tone="neutral" icon="web" label={t('appointments.detail.bookedOnline')} />
+        )}
+        {earlierNoShowCount > 0 && (
+          <Badge
+            tone="warning"
+            icon="account-off-outline"
+            label={t('appointments.detail.noShowCount', { count: earlierNoShowCount })}
+          />
         )}
       </Row>
     </Card>

@@ -6,7 +6,7 @@ import { loadAppointmentDetail } from './loadAppointmentDetail';
 export function useAppointmentDetail(appointmentId: string) {
   return useLocalQuery({
     queryKey: ['appointmentDetail', appointmentId],
-    tables: [...APPOINTMENT_TABLES, 'visit'],
+    tables: [...APPOINTMENT_TABLES, 'bookingRequest', 'visit'],
     read: database => loadAppointmentDetail(database, appointmentId),
   });
 }

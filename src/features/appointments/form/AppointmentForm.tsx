@@ -2,7 +2,7 @@ import type { Service } from '@foilio/domain/entities/scheduling';
 import { addMinutes } from '@foilio/domain/time/instant';
 import type { LocalDateTime } from '@foilio/domain/time/timeZone';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useZodForm } from '../../../core/forms/useZodForm';
 import { useWriteMutation } from '../../../core/query/useWriteMutation';
@@ -14,16 +14,15 @@ import { useDiscardGuard } from '../../../ui/forms/useDiscardGuard';
 import { Header } from '../../../ui/layout/Header';
 import { Screen } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/toast';
-import { ClientPickerField } from '../../clients/ClientPickerField';
 import { TimingFields } from '../../services/TimingFields';
 import { getClientName } from '../getClientName';
 import type { SaveResult } from '../saveAppointment';
-import { createAppointmentFormSchema, type AppointmentFormValues } from './appointmentFormSchema';
+import { appointmentFormSchema, type AppointmentFormValues } from './appointmentFormSchema';
 import { resolveStart } from './checkSchedule';
+import { ClientFields } from './ClientFields';
 import type { AppointmentDraft } from './loadAppointmentDraft';
 import { RebookField } from './RebookField';
 import { RepeatFields } from './RepeatFields';
-import { RequestFields } from './RequestFields';
 import { saveDraft } from './saveDraft';
 import { ServiceField } from './ServiceField';
 import { StartFields } from './StartFields';
@@ -39,9 +38,8 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
   const navigation = useNavigation();
   const { timeZone } = useStylist();
   const { formatTime, formatDateTime } = useFormatters();
-  const form = useZodForm(createAppointmentFormSchema(draft.mode === 'accept'), draft.values);
+  const form = useZodForm(appointmentFormSchema, draft.values);
   const { control, setValue } = form;
-  const client = useController({ control, name: 'clientId' });
   const [date, time, timing, recurrence] = useWatch({
     control,
     name: ['date', 'time', 'timing', 'recurrence'],
@@ -86,7 +84,6 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
     if (errors.clientId) showToast(t('appointments.form.clientRequiredToast'), 'error');
   });
 
-  const clientProps = { clientId: client.field.value, onChange: client.field.onChange };
   return (
     <Screen
       header={<Header title={t(`appointments.form.titles.${draft.mode}`)} backIcon="close" />}
@@ -105,21 +102,7 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
         </>
       }
     >
-      {draft.mode === 'accept' ? (
-        <RequestFields
-          {...clientProps}
-          request={draft.request}
-          isExpired={draft.isExpired}
-          suggestedClients={draft.suggestedClients}
-        />
-      ) : (
-        <ClientPickerField
-          {...clientProps}
-          label={t('appointments.form.client')}
-          error={client.fieldState.error?.message}
-          canAddClient
-        />
-      )}
+      <ClientFields form={form} draft={draft} />
       <ServiceField form={form} services={services} />
       {draft.mode === 'rebook' && (
         <RebookField

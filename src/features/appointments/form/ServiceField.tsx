@@ -1,10 +1,11 @@
 import type { Service } from '@foilio/domain/entities/scheduling';
+import { pickTiming } from '@foilio/domain/scheduling/processingGap';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../ui/forms/ChoiceField';
 import { FormTextField } from '../../../ui/forms/FormTextField';
-import { pickTiming, type AppointmentFormState } from './appointmentFormSchema';
+import type { AppointmentFormState } from './appointmentFormSchema';
 
 interface ServiceFieldProps {
   form: AppointmentFormState;

@@ -1,12 +1,11 @@
 import type { Appointment, BookingRequest } from '@foilio/domain/entities/scheduling';
 import type { ServiceTiming } from '@foilio/domain/scheduling/conflicts';
-import { NO_PROCESSING_GAP } from '@foilio/domain/scheduling/processingGap';
+import { DEFAULT_TIMING } from '@foilio/domain/scheduling/processingGap';
 import {
   addWeeks,
   getRebookOptions,
   type RebookOptions,
 } from '@foilio/domain/scheduling/recurrence';
-import { normalizeForSearch } from '@foilio/domain/text';
 import type { Instant } from '@foilio/domain/time/instant';
 import { addDays, type LocalDate } from '@foilio/domain/time/localDate';
 import {
@@ -22,12 +21,13 @@ import { findClientsByPhone, type ClientSummary } from '../../clients/clientSumm
 import { listServices } from '../../services/services.repository';
 import { findNextSlots, type ScheduleSettings } from '../availability.repository';
 import { getServiceValues, type AppointmentFormValues } from './appointmentFormSchema';
+import { findClientByName } from './findClientByName';
 import { findRebookSource, toRebookSource } from './rebookSource';
 
 const DEFAULT_START_TIME = '09:00';
-const DEFAULT_TIMING: ServiceTiming = { durationMin: 60, ...NO_PROCESSING_GAP };
 const BLANK_VALUES = {
   clientId: null,
+  addsClient: false,
   service: '',
   serviceId: null,
   timing: DEFAULT_TIMING,
@@ -110,13 +110,14 @@ async function loadRebookDraft(
   const source = sourceAppointment
     ? toRebookSource(sourceAppointment)
     : await findRebookSource(database, clientId, endOfToday, services);
+  if (!source) return loadCreateDraft(context, { clientId });
 
-  const values = { ...BLANK_VALUES, ...source?.values, clientId };
-  const last = toLocalDateTime(source?.start ?? now, timeZone);
+  const values = { ...BLANK_VALUES, ...source.values, clientId };
+  const last = toLocalDateTime(source.start, timeZone);
   const service = services.find(({ id }) => id === values.serviceId);
   const rebookOptions = getRebookOptions(last.date, today, service?.rebookIntervalWeeks ?? null);
   const date = addWeeks(rebookOptions.baseDate, rebookOptions.defaultWeekCount);
-  const { time } = source?.hasBookedTime
+  const { time } = source.hasBookedTime
     ? last
     : await findDefaultStart(context, values.timing, date);
   return { mode: 'rebook', rebookOptions, values: { ...values, date, time } };
@@ -125,26 +126,27 @@ async function loadRebookDraft(
 async function loadAcceptDraft(
   context: DraftContext,
   bookingRequestId: string,
+  chosenStart: Instant | undefined,
 ): Promise<AppointmentDraft | null> {
   const { database, settings, now } = context;
   const request = await findRecord(database, 'bookingRequest', bookingRequestId);
   if (!request) return null;
   const service = request.serviceId && (await findRecord(database, 'service', request.serviceId));
   const suggestedClients = await findClientsByPhone(database, request.phone);
-  // Families share a phone, so a client is preselected only when the name matches too.
-  const namesake = suggestedClients.find(
-    ({ name }) => normalizeForSearch(name) === normalizeForSearch(request.name),
-  );
+  // Families share a phone, so the stylist has to choose when the name does not match too.
+  const matchingClient = findClientByName(suggestedClients, request.name);
   const values = {
     ...BLANK_VALUES,
     ...(service ? getServiceValues(service) : { service: request.service }),
-    clientId: namesake?.id ?? null,
+    clientId: matchingClient?.id ?? null,
+    addsClient: suggestedClients.length === 0,
     note: request.message,
   };
-  const isExpired = request.preferredStart < now;
+  const start = chosenStart ?? request.preferredStart;
+  const isExpired = start < now;
   const local = isExpired
     ? await findDefaultStart(context, values.timing)
-    : toLocalDateTime(request.preferredStart, settings.timeZone);
+    : toLocalDateTime(start, settings.timeZone);
   return { mode: 'accept', request, isExpired, suggestedClients, values: { ...values, ...local } };
 }
 
@@ -154,7 +156,9 @@ export function loadAppointmentDraft(
   params: AppointmentEditParams,
 ): Promise<AppointmentDraft | null> {
   if (params.appointmentId) return loadEditDraft(context, params.appointmentId);
-  if (params.bookingRequestId) return loadAcceptDraft(context, params.bookingRequestId);
+  if (params.bookingRequestId) {
+    return loadAcceptDraft(context, params.bookingRequestId, params.start);
+  }
   if (params.isRebook && params.clientId) {
     return loadRebookDraft(context, params.clientId, params.sourceAppointmentId);
   }

@@ -1,8 +1,9 @@
 import type { Appointment, Service } from '@foilio/domain/entities/scheduling';
+import { pickTiming } from '@foilio/domain/scheduling/processingGap';
 import type { Instant } from '@foilio/domain/time/instant';
 import type { SqlExecutor } from '../../../core/database/Database';
 import { listRecords } from '../../../core/database/readRecords';
-import { getServiceValues, pickTiming, type AppointmentFormValues } from './appointmentFormSchema';
+import { getServiceValues, type AppointmentFormValues } from './appointmentFormSchema';
 
 export interface RebookSource {
   start: Instant;

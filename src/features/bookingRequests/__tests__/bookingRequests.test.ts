@@ -101,3 +101,15 @@ test('undoing a decline makes the request pending again', async () => {
   await write(writer => setRequestStatus(writer, { id, status: 'pending' }));
   expect(await listItems('pending')).toMatchObject([{ request: { id } }]);
 });
+
+test('pending requests are ordered by preferred start', async () => {
+  const { createRequest, listItems } = await setUpAccount();
+  for (const day of ['16', '14', '15']) {
+    await createRequest({ name: day, preferredStart: `2027-04-${day}T15:00:00Z` });
+  }
+  expect((await listItems('pending')).map(({ request }) => request.name)).toEqual([
+    '14',
+    '15',
+    '16',
+  ]);
+});

@@ -9,6 +9,7 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import type { AppointmentWithClient } from '../../appointments/appointments.repository';
 import { getClientName } from '../../appointments/getClientName';
+import { GRID_FONT_SIZE_MULTIPLIER } from '../DayCell';
 import { NESTED_INSET } from './dayLayout';
 
 interface ProcessingGapButtonProps {
@@ -46,7 +47,13 @@ export function ProcessingGapButton({
       style={[styles.button, { top, height }]}
     >
       {hasLabel && (
-        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={GRID_FONT_SIZE_MULTIPLIER}
+          style={styles.label}
+        >
           {t('appointments.calendar.processing')}
         </Text>
       )}

@@ -6,6 +6,7 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { createStyles } from '../../../ui/theme';
 import { radii, spacing } from '../../../ui/tokens';
+import { GRID_FONT_SIZE_MULTIPLIER } from '../DayCell';
 import { useFormatSpan } from '../useFormatSpan';
 import type { DaySpan } from './daySpans';
 import { getSpanFrame, type TimelineGeometry } from './timelineGeometry';
@@ -60,6 +61,7 @@ export function TimeOffBlock({
           color={isCompact ? 'textMuted' : 'text'}
           numberOfLines={1}
           ellipsizeMode={isCompact ? 'clip' : 'tail'}
+          maxFontSizeMultiplier={isCompact ? GRID_FONT_SIZE_MULTIPLIER : 2}
           style={isCompact && styles.compactTitle}
         >
           {title}

@@ -91,7 +91,7 @@ export function Timeline({ dateRange, schedule }: TimelineProps) {
         style={!hasContentSize && styles.hidden}
         contentContainerStyle={[styles.content, insets]}
       >
-        <View style={{ height: MINUTES_PER_DAY * geometry.minuteHeight }}>
+        <View testID="timeScaled" style={{ height: MINUTES_PER_DAY * geometry.minuteHeight }}>
           {layouts.map((layout, columnIndex) => (
             <DayBackground
               key={layout.date}

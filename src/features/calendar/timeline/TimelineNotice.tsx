@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormatters } from '../../../core/session/useStylist';
 import { Chip } from '../../../ui/components/Chip';
 import { Text } from '../../../ui/components/Text';
 import { Sheet } from '../../../ui/overlays/Sheet';
@@ -16,7 +15,6 @@ import type { Schedule } from '../calendar.repository';
 export function TimelineNotice({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isFocused = useIsFocused();
   const inactiveAppointments = schedule.appointments.filter(item => !isActiveAppointment(item));
@@ -48,13 +46,12 @@ export function TimelineNotice({ schedule }: { schedule: Schedule }) {
         onClose={() => setIsSheetVisible(false)}
       >
         <View>
-          {inactiveAppointments.map(appointment => (
+          {inactiveAppointments.map((appointment, index) => (
             <AppointmentRow
               key={appointment.id}
               appointment={appointment}
-              subtitle={[formatDate(appointment.start), appointment.service]
-                .filter(Boolean)
-                .join(' · ')}
+              showsDate
+              hasDivider={index < inactiveAppointments.length - 1}
             />
           ))}
         </View>

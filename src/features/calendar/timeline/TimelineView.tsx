@@ -34,6 +34,7 @@ export function TimelineView({ view, date, onChangeDate, onOpenDay }: TimelineVi
           weekRange={weekRange}
           selectedDate={isWeek ? null : date}
           onSelectDate={onOpenDay}
+          testID={isWeek ? 'timeScaled' : undefined}
           style={isWeek ? columnInsets : { paddingHorizontal: gutter - spacing.md }}
         />
       </SwipeArea>

@@ -1,9 +1,11 @@
 import { addDays } from '@foilio/domain/time/localDate';
 import { toLocalTime, toMinuteOfDay } from '@foilio/domain/time/localTime';
 import type { LocalDateTime } from '@foilio/domain/time/timeZone';
+import type { PositionedEntry } from './dayLayout';
 import { MINUTES_PER_DAY, type DaySpan } from './daySpans';
 import type { Viewport } from './useTimelineScroll';
 
+export const MIN_BLOCK_HEIGHT = 18;
 const DRAG_STEP_MIN = 15;
 const AUTO_SCROLL_EDGE = 48;
 const AUTO_SCROLL_MIN_DRAG = 12;
@@ -24,6 +26,28 @@ export function getSpanFrame(span: DaySpan, { minuteHeight }: TimelineGeometry) 
   return {
     top: span.startMinute * minuteHeight,
     height: (span.endMinute - span.startMinute) * minuteHeight,
+  };
+}
+
+export type BlockFrame = ReturnType<typeof getBlockFrame>;
+
+/** `frame` is relative to the timeline, and `gapFrame` is relative to `frame`. */
+export function getBlockFrame(
+  { span, gapSpan, left, width, isNested }: PositionedEntry,
+  columnIndex: number,
+  geometry: TimelineGeometry,
+) {
+  const { columnWidth, columnCount } = geometry;
+  const { top, height } = getSpanFrame(span, geometry);
+  const gapFrame = gapSpan && getSpanFrame(gapSpan, geometry);
+  return {
+    frame: {
+      top,
+      left: (columnIndex + left) * columnWidth + 1,
+      width: width * columnWidth - (isNested && columnCount === 1 ? 6 : 2),
+      height: Math.max(height, MIN_BLOCK_HEIGHT),
+    },
+    gapFrame: gapFrame && { top: gapFrame.top - top, height: gapFrame.height },
   };
 }
 
@@ -60,14 +84,14 @@ export function applyDragOffset(start: LocalDateTime, offset: DragOffset): Local
   return { date, time: toLocalTime(totalMinute - carriedDayCount * MINUTES_PER_DAY) };
 }
 
-/** The next scroll offset while a finger that was put down at `liftY` is dragged toward an edge. */
+/** The next scroll offset while a finger that was put down at `initialTouchY` is dragged toward an edge. */
 export function getAutoScrollOffset(
   viewport: Viewport,
-  liftY: number,
+  initialTouchY: number,
   translationY: number,
 ): number {
   const { offsetY, height, contentHeight } = viewport;
-  const touchY = liftY + translationY;
+  const touchY = initialTouchY + translationY;
   if (translationY < -AUTO_SCROLL_MIN_DRAG && touchY < AUTO_SCROLL_EDGE) {
     return Math.max(0, offsetY - AUTO_SCROLL_STEP);
   }

@@ -16,20 +16,20 @@ interface BlockDragOptions {
   origin: { columnIndex: number; startMinute: number };
   geometry: TimelineGeometry;
   scroller: TimelineScroller;
-  /** The block stays where it was dropped until the promise settles. */
+  /** The preview stays where it was dropped until the promise settles. */
   onDrop: (offset: DragOffset) => Promise<void>;
 }
 
 interface ActiveDrag {
-  /** The distance from the top of the viewport at which the block was lifted. */
-  liftY: number;
+  /** The distance from the top of the viewport at which the drag started. */
+  initialTouchY: number;
   translationX: number;
   translationY: number;
   initialScrollY: number;
   viewport: Viewport;
 }
 
-/** `dragOffset` is null unless the block is lifted. */
+/** `dragOffset` is null unless a drag is in progress. */
 export function useBlockDrag({ isEnabled, origin, geometry, scroller, onDrop }: BlockDragOptions) {
   const activeDrag = useRef<ActiveDrag | null>(null);
   const [dragOffset, setDragOffset] = useState<DragOffset | null>(null);
@@ -48,10 +48,10 @@ export function useBlockDrag({ isEnabled, origin, geometry, scroller, onDrop }: 
     );
   }
 
-  function liftBlock(touchY: number): void {
+  function startDrag(touchY: number): void {
     const viewport = scroller.getViewport();
     activeDrag.current = {
-      liftY: origin.startMinute * geometry.minuteHeight + touchY - viewport.offsetY,
+      initialTouchY: origin.startMinute * geometry.minuteHeight + touchY - viewport.offsetY,
       translationX: 0,
       translationY: 0,
       initialScrollY: viewport.offsetY,
@@ -60,13 +60,13 @@ export function useBlockDrag({ isEnabled, origin, geometry, scroller, onDrop }: 
     showOffset(activeDrag.current);
   }
 
-  function moveBlock(translationX: number, translationY: number): void {
+  function updateDrag(translationX: number, translationY: number): void {
     if (!activeDrag.current) return;
     activeDrag.current = { ...activeDrag.current, translationX, translationY };
     showOffset(activeDrag.current);
   }
 
-  async function dropBlock(isSuccessful: boolean): Promise<void> {
+  async function finishDrag(isSuccessful: boolean): Promise<void> {
     const offset = isSuccessful && activeDrag.current ? getOffset(activeDrag.current) : null;
     activeDrag.current = null;
     if (offset && (offset.dayCount !== 0 || offset.minuteCount !== 0)) await onDrop(offset);
@@ -76,27 +76,27 @@ export function useBlockDrag({ isEnabled, origin, geometry, scroller, onDrop }: 
   const scrollAtEdge = useEffectEvent(() => {
     const drag = activeDrag.current;
     if (!drag) return;
-    const offsetY = getAutoScrollOffset(drag.viewport, drag.liftY, drag.translationY);
+    const offsetY = getAutoScrollOffset(drag.viewport, drag.initialTouchY, drag.translationY);
     if (offsetY === drag.viewport.offsetY) return;
     drag.viewport.offsetY = offsetY;
     scroller.scrollTo(offsetY);
     showOffset(drag);
   });
-  const isLifted = dragOffset !== null;
+  const isDragging = dragOffset !== null;
   useEffect(() => {
-    if (!isLifted) return;
+    if (!isDragging) return;
     const timer = setInterval(() => scrollAtEdge(), AUTO_SCROLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isLifted]);
+  }, [isDragging]);
 
-  // The block moves in steps and shows its new time, so the gesture drives React state.
+  // The preview moves in steps and shows its new time, so the gesture drives React state.
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .enabled(isEnabled)
     .activateAfterLongPress(DRAG_DELAY_MS)
-    .onStart(event => liftBlock(event.y))
-    .onUpdate(event => moveBlock(event.translationX, event.translationY))
-    .onEnd((_event, isSuccessful) => void dropBlock(isSuccessful));
+    .onStart(event => startDrag(event.y))
+    .onUpdate(event => updateDrag(event.translationX, event.translationY))
+    .onEnd((_event, isSuccessful) => void finishDrag(isSuccessful));
 
   return { gesture, dragOffset };
 }

@@ -8,14 +8,16 @@ export const messages = {
   smsTemplates: {
     reminder:
       'Hi {firstName}, a reminder that you’re booked at {businessName} tomorrow, {date} at {time}. See you then!',
-    birthday: 'Happy birthday, {firstName}! Wishing you a wonderful day, from {businessName}.',
+    birthday: 'Happy birthday, {firstName}! {businessName} wishes you a wonderful day.',
     rebookDue:
-      'Hi {firstName}, it’s {businessName}. It’s about time for your next visit. Want me to save you a spot?',
-    requestReply: 'Hi {firstName}, it’s {businessName}. Thank you for your booking request! ',
+      'Hi {firstName}, {businessName} here. It’s about time for your next visit. Want me to save you a spot?',
+    requestReply: 'Hi {firstName}, {businessName} here. Thank you for your booking request! ',
+    acceptOtherTime:
+      'Hi {firstName}, {businessName} here. I can’t do the time you asked for, so I’ve saved {date} at {time} for you instead. Does that work?',
     decline:
-      'Hi {firstName}, thank you for your request at {businessName}. I’m sorry, I can’t do {date} at {time}. Would another time work for you?',
+      'Hi {firstName}, {businessName} here. Thank you for your request. I’m sorry, I can’t do {date} at {time}. You can pick another time at {{pageUrl}}',
     declinePassed:
-      'Hi {firstName}, I’m sorry I missed your request at {businessName} for {date}. Would another time work for you?',
+      'Hi {firstName}, {businessName} here. I’m sorry I missed your request for {date}. You can pick another time at {{pageUrl}}',
   },
   template: {
     title: 'Message template',

@@ -22,7 +22,7 @@ export const requests = {
   },
   fromPost: 'Asked for this look',
   untitledPost: 'From your portfolio',
-  samePhone: 'Same number as {{names}}',
+  samePhone: 'Same number as {{name}}',
   reply: 'Ask {{name}} a question',
   weekdayTime: '{{weekday}} at {{time}}',
   quote: '“{{message}}”',
@@ -41,9 +41,13 @@ export const requests = {
   bookAgain: 'Book again',
   actionLabel: '{{action}}: {{name}}',
   restored: 'Moved back to pending',
-  declinedSheet: {
-    title: 'Request declined',
-    message: 'Let {{firstName}} know. You can edit the text first.',
+  acceptedTitle: 'Request accepted',
+  declinedTitle: 'Request declined',
+  replyHint: 'Let {{firstName}} know. You can edit the text first.',
+  otherTimeSheet: {
+    title: 'Offer another time',
+    message: '{{name}} asked for {{service}} on {{dateTime}}. These times are open.',
+    custom: 'Pick a date and time',
   },
   notification: {
     title_one: 'New booking request',

@@ -13,6 +13,8 @@ export const services = {
   add: 'Add service',
   addCommon: 'Add common',
   hidden: 'Hidden',
+  free: 'Free',
+  addPrice: 'Add price',
   rebookInterval_one: 'every week',
   rebookInterval_other: 'every {{count}} weeks',
   gapSummary: '{{duration}} gap',

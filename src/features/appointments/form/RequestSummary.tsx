@@ -5,28 +5,17 @@ import { useFormatters, useStylist } from '../../../core/session/useStylist';
 import { Banner } from '../../../ui/components/Banner';
 import { Card } from '../../../ui/components/Card';
 import { Text } from '../../../ui/components/Text';
-import { ChoiceField } from '../../../ui/forms/ChoiceField';
 import { Column } from '../../../ui/layout/Stacks';
-import { ClientPickerField } from '../../clients/ClientPickerField';
-import type { ClientSummary } from '../../clients/clientSummary';
+import { mentionsAllergy } from '../../clientImport/values/mentionsAllergy';
 
-interface RequestFieldsProps {
+interface RequestSummaryProps {
   request: BookingRequest;
   /** The preferred start has passed. */
   isExpired: boolean;
-  suggestedClients: readonly ClientSummary[];
-  /** Null adds the visitor as a new client. */
-  clientId: string | null;
-  onChange: (clientId: string | null) => void;
 }
 
-/** The request as the visitor sent it, and the choice of the client to book it for. */
-export function RequestFields({
-  request,
-  isExpired,
-  suggestedClients,
-  ...clientProps
-}: RequestFieldsProps) {
+/** The request as the visitor sent it. */
+export function RequestSummary({ request, isExpired }: RequestSummaryProps) {
   const { t } = useTranslation();
   const { country } = useStylist();
   const { formatDateTime } = useFormatters();
@@ -40,7 +29,7 @@ export function RequestFields({
           {request.name}
         </Text>
         <Column gap="xs">
-          <Text color="onHero">{`${request.service} · ${formatDateTime(request.preferredStart)}`}</Text>
+          <Text color="onHero">{`${request.service} · ${t('today.requests.originalTime', { dateTime: formatDateTime(request.preferredStart) })}`}</Text>
           <Text variant="caption" color="onHeroMuted">
             {formatPhone(request.phone, country)}
           </Text>
@@ -54,21 +43,11 @@ export function RequestFields({
           message={t('appointments.request.expired')}
         />
       )}
-      <ClientPickerField
-        {...clientProps}
-        label={t('appointments.form.client')}
-        placeholder={t('appointments.request.newClientNamed', { name: request.name })}
-        isOptional
-      />
-      {suggestedClients.length > 0 && (
-        <ChoiceField
-          label={t('appointments.request.samePhone')}
-          options={[
-            ...suggestedClients.map(({ id, name }) => ({ value: id, label: name })),
-            { value: null, label: t('appointments.request.newClient') },
-          ]}
-          value={clientProps.clientId}
-          onChange={clientProps.onChange}
+      {mentionsAllergy(request.message) && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          message={t('appointments.request.mentionsAllergy')}
         />
       )}
     </>
