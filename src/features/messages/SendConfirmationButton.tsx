@@ -1,16 +1,21 @@
 import type { Appointment } from '@foilio/domain/entities/scheduling';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { useFormatters } from '../../core/session/useStylist';
 import { Button } from '../../ui/components/Button';
 import { Text } from '../../ui/components/Text';
+import { TextButton } from '../../ui/components/TextButton';
 import { Column } from '../../ui/layout/Stacks';
 import { markConfirmationSent } from './confirmations.repository';
 import type { ConfirmationText } from './confirmationText';
 import { useSendText } from './useSendText';
 
 interface SendConfirmationButtonProps {
-  appointment: Pick<Appointment, 'id' | 'start' | 'confirmationSentAt' | 'confirmedStart'>;
+  appointment: Pick<
+    Appointment,
+    'id' | 'clientId' | 'start' | 'confirmationSentAt' | 'confirmedStart'
+  >;
   /** Null when the client has no phone. */
   text: ConfirmationText | null;
   isPrimary?: boolean;
@@ -22,17 +27,17 @@ export function SendConfirmationButton({
   isPrimary,
 }: SendConfirmationButtonProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const sendText = useSendText();
   const markSent = useWriteMutation(markConfirmationSent);
-  const { start, confirmationSentAt, confirmedStart } = appointment;
+  const { clientId, start, confirmationSentAt, confirmedStart } = appointment;
 
   function sendConfirmation(): void {
     if (text) void sendText(text.phone, text.body, () => markSent.mutate(appointment));
   }
 
   function getHint(): string | null {
-    if (!text) return t('today.messages.noPhone');
     if (confirmationSentAt === null) return null;
     return confirmedStart === start
       ? t('today.messages.confirmationSent', { sentAt: formatDateTime(confirmationSentAt) })
@@ -50,6 +55,12 @@ export function SendConfirmationButton({
         isDisabled={!text}
         onPress={sendConfirmation}
       />
+      {!text && (
+        <TextButton
+          label={t('today.messages.noPhone')}
+          onPress={() => navigation.navigate('ClientEdit', { clientId })}
+        />
+      )}
       {hint !== null && (
         <Text variant="caption" color="textMuted" isCentered aria-live="polite">
           {hint}

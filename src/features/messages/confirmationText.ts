@@ -1,8 +1,7 @@
 import type { Client } from '@foilio/domain/entities/clientBook';
-import type { BookingRequest } from '@foilio/domain/entities/scheduling';
+import type { Appointment, BookingRequest } from '@foilio/domain/entities/scheduling';
 import type { Stylist } from '@foilio/domain/entities/stylist';
 import { fillSmsTemplate, type SmsSender } from '@foilio/domain/smsTemplate';
-import type { Instant } from '@foilio/domain/time/instant';
 import { i18n } from '../../core/i18n/i18n';
 
 export interface ConfirmationText {
@@ -10,23 +9,34 @@ export interface ConfirmationText {
   body: string;
 }
 
-/**
- * The reply to `unansweredRequest` goes to the visitor who sent it, and says when `start` is not
- * the time that they asked for. Returns null when the recipient has no phone.
- */
+type ConfirmedAppointment = Pick<Appointment, 'start' | 'confirmedStart'> & {
+  client: Pick<Client, 'name' | 'phone'> | null;
+};
+type UnansweredRequest = Pick<BookingRequest, 'name' | 'phone' | 'preferredStart'>;
+
+/** The template for a start other than the one that the recipient expects, else undefined. */
+function findChangeTemplate(
+  { start, confirmedStart }: ConfirmedAppointment,
+  request: UnansweredRequest | null,
+): string | undefined {
+  if (request && request.preferredStart !== start) {
+    return i18n.t('today.messages.smsTemplates.acceptOtherTime');
+  }
+  const isMoved = confirmedStart !== null && confirmedStart !== start;
+  return isMoved ? i18n.t('today.messages.smsTemplates.moved') : undefined;
+}
+
+/** Addresses the sender of `unansweredRequest`, else the client. Returns null without a phone. */
 export function createConfirmationText(
   sender: SmsSender & Pick<Stylist, 'smsTemplate'>,
-  { start, client }: { start: Instant; client: Pick<Client, 'name' | 'phone'> | null },
-  unansweredRequest: Pick<BookingRequest, 'name' | 'phone' | 'preferredStart'> | null,
+  appointment: ConfirmedAppointment,
+  unansweredRequest: UnansweredRequest | null,
 ): ConfirmationText | null {
-  const recipient = unansweredRequest ?? client;
+  const recipient = unansweredRequest ?? appointment.client;
   if (!recipient?.phone) return null;
-  const isRescheduled = unansweredRequest !== null && unansweredRequest.preferredStart !== start;
-  const template = isRescheduled
-    ? i18n.t('today.messages.smsTemplates.acceptOtherTime')
-    : sender.smsTemplate;
+  const template = findChangeTemplate(appointment, unansweredRequest) ?? sender.smsTemplate;
   return {
     phone: recipient.phone,
-    body: fillSmsTemplate(template, sender, { name: recipient.name, start }),
+    body: fillSmsTemplate(template, sender, { name: recipient.name, start: appointment.start }),
   };
 }

@@ -3,7 +3,6 @@ import { getAppointmentPhase } from '@foilio/domain/scheduling/agenda';
 import { getInitials } from '@foilio/domain/text';
 import { addMinutes, countMinutesBetween } from '@foilio/domain/time/instant';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../core/session/useNow';
@@ -16,8 +15,8 @@ import { overlayColors, radii, spacing } from '../../ui/tokens';
 import type { AppointmentWithClient } from '../appointments/appointments.repository';
 import { getClientName } from '../appointments/getClientName';
 import { AllergyBadge } from '../clients/AllergyBadge';
-import { LastFormulaSheet } from '../formulas/LastFormulaSheet';
 import { PostPhoto } from '../photos/PostPhoto';
+import { LastFormulaButton } from './LastFormulaButton';
 
 interface FeaturedAppointmentProps {
   appointment: AppointmentWithClient;
@@ -67,8 +66,6 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
   const navigation = useNavigation();
   const { formatTimeRange } = useFormatters();
   const { id: appointmentId, clientId, client, service, start, durationMin } = appointment;
-  // An open sheet keeps its client when the clock moves on to the next appointment.
-  const [sheet, setSheet] = useState({ clientId, isVisible: false });
 
   return (
     <>
@@ -96,14 +93,7 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
         </View>
       </Touchable>
       <Row align="stretch" style={styles.actions}>
-        <Button
-          label={t('today.hero.lastFormula')}
-          icon="flask-outline"
-          variant="heroPrimary"
-          isSmall
-          style={styles.action}
-          onPress={() => setSheet({ clientId, isVisible: true })}
-        />
+        <LastFormulaButton clientId={clientId} style={styles.action} />
         <Button
           label={t('today.hero.checkOut')}
           icon="check"
@@ -113,7 +103,6 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
           onPress={() => navigation.navigate('VisitLog', { appointmentId })}
         />
       </Row>
-      <LastFormulaSheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
     </>
   );
 }

@@ -18,6 +18,7 @@ import { AcceptedReplyCard } from '../../features/bookingRequests/AcceptedReplyC
 import { ClientBriefing } from '../../features/clientBriefing/ClientBriefing';
 import { AllergyBanner } from '../../features/clients/AllergyBanner';
 import { createConfirmationText } from '../../features/messages/confirmationText';
+import { SendCancellationButton } from '../../features/messages/SendCancellationButton';
 import { SendConfirmationButton } from '../../features/messages/SendConfirmationButton';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { IconButton } from '../../ui/components/IconButton';
@@ -42,8 +43,7 @@ export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetai
   const isBooked = appointment.status === 'booked';
   const confirmationText = createConfirmationText(stylist, appointment, unansweredRequest);
   const isOnLaterDate = toLocalDate(appointment.start, stylist.timeZone) > today;
-  const isConfirmationPrimary =
-    isBooked && confirmationText !== null && (isOnLaterDate || unansweredRequest !== null);
+  const isConfirmationPrimary = isBooked && (isOnLaterDate || unansweredRequest !== null);
 
   const menuButton = (
     <IconButton
@@ -71,12 +71,15 @@ export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetai
       {unansweredRequest && confirmationText && (
         <AcceptedReplyCard name={unansweredRequest.name} body={confirmationText.body} />
       )}
-      <Column gap="xs">
+      <Column>
         {client && <AppointmentClientRow client={client} />}
         <AppointmentSummaryCard detail={detail} />
         <SecondaryButtons appointment={appointment} hasCheckOut={isConfirmationPrimary} />
         {isBooked && !isConfirmationPrimary && (
           <SendConfirmationButton appointment={appointment} text={confirmationText} />
+        )}
+        {appointment.status === 'cancelled' && client && (
+          <SendCancellationButton start={appointment.start} client={client} />
         )}
       </Column>
       <ClientBriefing clientId={appointment.clientId} />

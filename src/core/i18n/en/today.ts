@@ -29,6 +29,7 @@ export const today = {
       ended: 'Ready to check out',
     },
     lastFormula: 'Last formula',
+    clientCard: 'Client card',
     checkOut: 'Check out',
     addAppointment: 'Add appointment',
     emptyTitle: 'No appointments today',

@@ -53,7 +53,7 @@ export function SecondaryButtons({ appointment, hasCheckOut }: SecondaryButtonsP
     navigation.navigate('AppointmentEdit', params);
 
   return (
-    <Row gap="xs" align="stretch" style={styles.row}>
+    <Row align="stretch" style={styles.row}>
       <Button
         {...buttonProps}
         label={t('common.edit')}

@@ -21,8 +21,8 @@ import {
 import { DRAG_DELAY_MS, useBlockDrag } from './useBlockDrag';
 import type { TimelineScroller } from './useTimelineScroll';
 
-// A long press belongs to the drag. Handling it here keeps its release from counting as a tap.
-const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: () => undefined };
+// Recognizing the long press just before the drag starts keeps its release from counting as a tap.
+const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS - 50, onLongPress: () => undefined };
 
 interface AppointmentBlockProps {
   entry: PositionedEntry;

@@ -7,7 +7,11 @@ const SENDER = {
   smsTemplate: '{firstName}: {date} at {time}',
 };
 const START = '2027-04-15T15:00:00.000Z';
-const APPOINTMENT = { start: START, client: { name: 'Maya Chen', phone: '+13125550100' } };
+const APPOINTMENT = {
+  start: START,
+  confirmedStart: null,
+  client: { name: 'Maya Chen', phone: '+13125550100' },
+};
 const REQUEST = { name: 'Lily Chen', phone: '+17735550142', preferredStart: START };
 
 test('fills the stylist’s template for the client', () => {
@@ -19,7 +23,7 @@ test('fills the stylist’s template for the client', () => {
 
 test('returns null for a client without a phone', () => {
   const client = { name: 'Maya Chen', phone: null };
-  expect(createConfirmationText(SENDER, { start: START, client }, null)).toBeNull();
+  expect(createConfirmationText(SENDER, { ...APPOINTMENT, client }, null)).toBeNull();
 });
 
 test('addresses the reply to a request to its sender', () => {
@@ -33,5 +37,12 @@ test('asks for agreement when the start differs from the requested one', () => {
   const request = { ...REQUEST, preferredStart: '2027-04-14T15:00:00.000Z' };
   expect(createConfirmationText(SENDER, APPOINTMENT, request).body).toContain(
     'Thu, Apr 15 at 10:00 AM for you instead. Does that work?',
+  );
+});
+
+test('says that the appointment moved when another start was confirmed', () => {
+  const appointment = { ...APPOINTMENT, confirmedStart: '2027-04-14T15:00:00.000Z' };
+  expect(createConfirmationText(SENDER, appointment, null).body).toContain(
+    'moved to Thu, Apr 15 at 10:00 AM',
   );
 });

@@ -1,6 +1,7 @@
 export const messages = {
   sendConfirmation: 'Send confirmation',
-  noPhone: 'Add a phone number to this client to text them.',
+  sendCancellation: 'Send cancellation',
+  noPhone: 'Add a phone number to this client to text them',
   confirmationSent: 'Confirmation sent {{sentAt}}',
   confirmationOutdated: 'The time changed after your last text. Send it again.',
   copied: 'This device can’t send texts, so the message was copied.',
@@ -12,6 +13,10 @@ export const messages = {
     rebookDue:
       'Hi {firstName}, {businessName} here. It’s about time for your next visit. Want me to save you a spot?',
     requestReply: 'Hi {firstName}, {businessName} here. Thank you for your booking request! ',
+    moved:
+      'Hi {firstName}, your appointment at {businessName} has moved to {date} at {time}. See you then!',
+    cancellation:
+      'Hi {firstName}, your appointment at {businessName} on {date} at {time} is cancelled. You can book another time at {{pageUrl}}',
     acceptOtherTime:
       'Hi {firstName}, {businessName} here. I can’t do the time you asked for, so I’ve saved {date} at {time} for you instead. Does that work?',
     decline:
