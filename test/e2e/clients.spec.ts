@@ -108,6 +108,7 @@ test('a formula that is added from Visit Log is linked to the visit', async ({ p
   await phone.getField('Title').fill('Copper');
   await phone.tap('Save formula');
   await expect(phone.page.getByRole('radio', { name: 'Copper' })).toBeChecked();
+  await phone.getField('Price').fill('90');
   await phone.tap('Save visit');
 
   await expect(phone.getText('Last used today')).toBeVisible();

@@ -67,7 +67,7 @@ test('saving a first birthday asks for permission and schedules its reminder', a
 
   await phone.tap('Edit details');
   await phone.tap(/^Month/);
-  await phone.page.getByRole('radio', { name: 'May', exact: true }).click();
+  await phone.tap('May');
   await phone.getField('Day').fill('4');
   await phone.tap('Save client');
 

@@ -83,6 +83,18 @@ export async function stopTimer(writer: RecordWriter, formulaId: string): Promis
   await writer.setLocalValue(TIMERS_KEY, timers);
 }
 
+/** A running timer stays, because a client can pay while the color is still processing. */
+export async function dismissFinishedTimers(
+  writer: RecordWriter,
+  clientId: string | null,
+  now: Instant,
+): Promise<void> {
+  for (const timer of await readStoredTimers(writer)) {
+    if (timer.clientId === clientId && timer.endsAt <= now)
+      await stopTimer(writer, timer.formulaId);
+  }
+}
+
 /** A finished timer is not scheduled again, and keeps a notification that is still pending. */
 export async function scheduleTimerNotifications(
   notifier: Notifier,

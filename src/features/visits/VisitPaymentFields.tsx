@@ -55,6 +55,7 @@ export function VisitPaymentFields(props: VisitPaymentProps) {
             control={control}
             name="priceChargedCents"
             label={t('clients.visits.form.price')}
+            placeholder=""
             isFlexible
           />
           <AmountField

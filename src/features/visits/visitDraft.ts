@@ -102,6 +102,21 @@ function suggestFormulaId(formulas: ClientFormula[], sameServiceVisit?: Visit): 
   return formulas.find(({ id }) => id === sameServiceVisit.formulaId)?.id ?? null;
 }
 
+/** The method of the client's last visit, or else of the stylist's last payment. */
+async function suggestPaymentMethod(
+  database: SqlExecutor,
+  lastVisit?: Visit,
+): Promise<Payment['method']> {
+  const clientPayment = lastVisit && (await findPayment(database, lastVisit));
+  if (clientPayment) return clientPayment.method;
+  const [payment] = await listRecords(
+    database,
+    'payment',
+    'ORDER BY date DESC, createdAt DESC LIMIT 1',
+  );
+  return payment?.method ?? DEFAULT_PAYMENT_METHOD;
+}
+
 /** An appointment decides the service. Without one, the client's last service is suggested. */
 async function prefillFields(
   database: SqlExecutor,
@@ -110,7 +125,6 @@ async function prefillFields(
   now: Instant,
 ): Promise<VisitFields> {
   const lastVisit = await findLastVisit(database, clientId, null);
-  const lastPayment = lastVisit && (await findPayment(database, lastVisit));
   const formulas = clientId ? await listClientFormulas(database, clientId) : [];
   const service = appointment?.service ?? lastVisit?.service ?? '';
   const servicePriceCents = appointment && (await findServicePriceCents(database, appointment));
@@ -124,7 +138,7 @@ async function prefillFields(
     productCostCents: 0,
     postIds: [],
     tipCents: 0,
-    method: lastPayment?.method ?? DEFAULT_PAYMENT_METHOD,
+    method: await suggestPaymentMethod(database, lastVisit),
   };
 }
 

@@ -13,7 +13,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { createAmountInputSchema } from '../../core/forms/inputSchemas';
 import { i18n } from '../../core/i18n/i18n';
-import type { VisitFields } from './visitDraft';
+import type { VisitDraft, VisitFields } from './visitDraft';
 
 export type VisitFormValues = z.input<ReturnType<typeof createVisitFormSchema>>;
 export type VisitForm = UseFormReturn<VisitFormValues, unknown, VisitFields>;
@@ -30,7 +30,8 @@ export function createVisitFormSchema(
   { timeZone, decimalSeparator, today }: VisitFormSettings,
 ) {
   const { date: initialDate, time } = toLocalDateTime(initialInstant, timeZone);
-  const amountSchema = createAmountInputSchema(decimalSeparator).transform(cents => cents ?? 0);
+  const amountInputSchema = createAmountInputSchema(decimalSeparator);
+  const optionalAmountSchema = amountInputSchema.transform(cents => cents ?? 0);
   return z
     .object({
       clientId: z.string().nullable(),
@@ -47,10 +48,12 @@ export function createVisitFormSchema(
         ),
       service: z.string().trim().pipe(shortTextSchema),
       formulaId: z.string().nullable(),
-      priceChargedCents: amountSchema,
-      tipCents: amountSchema,
+      priceChargedCents: amountInputSchema.pipe(
+        z.number(i18n.t('clients.visits.form.priceRequired')),
+      ),
+      tipCents: optionalAmountSchema,
       method: z.enum(PAYMENT_METHODS),
-      productCostCents: amountSchema,
+      productCostCents: optionalAmountSchema,
       postIds: visitSchema.shape.postIds.unwrap(),
     })
     .refine(fields => fields.priceChargedCents + fields.tipCents <= MAX_AMOUNT_CENTS, {
@@ -60,7 +63,7 @@ export function createVisitFormSchema(
 }
 
 export function toVisitFormValues(
-  fields: VisitFields,
+  { fields, visit }: Pick<VisitDraft, 'fields' | 'visit'>,
   { timeZone, decimalSeparator }: VisitFormSettings,
 ): VisitFormValues {
   const formatAmount = (cents: number) =>
@@ -68,7 +71,8 @@ export function toVisitFormValues(
   return {
     ...fields,
     date: toLocalDate(fields.date, timeZone),
-    priceChargedCents: formatAmount(fields.priceChargedCents),
+    // Zero is a free visit once saved, and an unknown price in a new one.
+    priceChargedCents: formatAmount(fields.priceChargedCents) || (visit ? '0' : ''),
     tipCents: formatAmount(fields.tipCents),
     productCostCents: formatAmount(fields.productCostCents),
   };

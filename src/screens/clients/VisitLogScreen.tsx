@@ -10,6 +10,7 @@ import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { useToday } from '../../core/session/useNow';
 import { useFormatters, useStylist } from '../../core/session/useStylist';
 import { useClientSummary } from '../../features/clients/useClientSummary';
+import { dismissFinishedTimers } from '../../features/formulas/processingTimers';
 import { AmountField } from '../../features/money/AmountField';
 import { DeleteVisitButton } from '../../features/visits/DeleteVisitButton';
 import { VisitClientField } from '../../features/visits/VisitClientField';
@@ -48,17 +49,19 @@ function VisitLogForm({ draft, navigation }: VisitLogFormProps) {
   const { t } = useTranslation();
   const { timeZone } = useStylist();
   const { formatPrice } = useFormatters();
-  const { decimalSeparator } = useDevice().getLocaleSettings();
+  const device = useDevice();
+  const { decimalSeparator } = device.getLocaleSettings();
   const settings = { timeZone, decimalSeparator, today: useToday() };
   const form = useZodForm(
     createVisitFormSchema(draft.fields.date, settings),
-    toVisitFormValues(draft.fields, settings),
+    toVisitFormValues(draft, settings),
   );
   const { control, formState } = form;
   const leaveForm = useDiscardGuard(formState.isDirty);
-  const saving = useWriteMutation((writer, fields: VisitFields) =>
-    saveVisit(writer, draft, fields, timeZone),
-  );
+  const saving = useWriteMutation(async (writer, fields: VisitFields) => {
+    await saveVisit(writer, draft, fields, timeZone);
+    await dismissFinishedTimers(writer, fields.clientId, toInstant(device.clock.getNowMs()));
+  });
   const { visit, appointment } = draft;
   const client = useClientSummary(appointment?.clientId);
 

@@ -13,6 +13,7 @@ export const visits = {
     service: 'Service',
     servicePlaceholder: 'What did you do?',
     price: 'Price',
+    priceRequired: 'Enter a price, or 0.',
     tip: 'Tip',
     tipPercent: '{{percent}}% tip',
     total: 'Total',

@@ -4,6 +4,7 @@ import { createRecord } from '../../../../test/support/clientBook';
 import { TEST_NOW } from '../../../../test/support/testClock';
 import { openOfflineSession } from '../../../../test/support/testSession';
 import {
+  dismissFinishedTimers,
   extendTimer,
   listTimers,
   scheduleTimerNotifications,
@@ -73,4 +74,21 @@ test('cancels the alert of a stopped timer', async () => {
 test('cancels the alert of a deleted client', async () => {
   await writeAndSchedule(writer => writer.delete('client', formula.clientId));
   expect(listAlertDates()).toEqual([]);
+});
+
+describe('dismissFinishedTimers', () => {
+  async function dismissAfter(elapsedMin) {
+    const now = addMinutes(TEST_NOW, elapsedMin);
+    await session.write(writer => dismissFinishedTimers(writer, formula.clientId, now));
+    return listTimers(session.database);
+  }
+
+  test('removes only the timer of the given client', async () => {
+    await startClientTimer('Theo Park', 10);
+    expect(await dismissAfter(35)).toMatchObject([{ clientName: 'Theo Park' }]);
+  });
+
+  test('keeps a timer that is still running', async () => {
+    expect(await dismissAfter(34)).toHaveLength(1);
+  });
 });

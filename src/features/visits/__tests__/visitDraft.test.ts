@@ -1,4 +1,4 @@
-import { createRecord } from '../../../../test/support/clientBook';
+import { createRecord, submitVisitLog } from '../../../../test/support/clientBook';
 import { TEST_NOW } from '../../../../test/support/testClock';
 import { openOfflineSession } from '../../../../test/support/testSession';
 import { readVisitDraft } from '../visitDraft';
@@ -54,4 +54,15 @@ test('suggests the last price of a service that is not on the menu', async () =>
   await createVisit('Cut', FEBRUARY, { priceChargedCents: 7000 });
   await createVisit('Gloss', MARCH, { priceChargedCents: 6000 });
   expect((await readCheckOutFields('cut')).priceChargedCents).toBe(7000);
+});
+
+test("suggests the stylist's last payment method for a new client", async () => {
+  await submitVisitLog(session, {}, { method: 'cash' });
+  expect((await readCheckOutFields('Cut')).method).toBe('cash');
+});
+
+test("prefers the client's own payment method", async () => {
+  await submitVisitLog(session, { clientId }, { date: MARCH, method: 'transfer' });
+  await submitVisitLog(session, {}, { method: 'cash' });
+  expect((await readCheckOutFields('Cut')).method).toBe('transfer');
 });

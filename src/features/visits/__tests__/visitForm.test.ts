@@ -15,7 +15,7 @@ const FIELDS = {
 
 function parseForm(values) {
   return createVisitFormSchema(FIELDS.date, SETTINGS).safeParse({
-    ...toVisitFormValues(FIELDS, SETTINGS),
+    ...toVisitFormValues({ fields: FIELDS, visit: null }, SETTINGS),
     ...values,
   });
 }
@@ -28,9 +28,19 @@ test('keeps the local time when the date moves across a clock change', () => {
   expect(parseForm({ date: '2027-03-02' }).data.date).toBe('2027-03-02T16:00:00.000Z');
 });
 
+test('accepts a price of zero', () => {
+  expect(parseForm({ priceChargedCents: '0' }).data.priceChargedCents).toBe(0);
+});
+
+test('shows the zero price of a saved visit', () => {
+  const fields = { ...FIELDS, priceChargedCents: 0 };
+  expect(toVisitFormValues({ fields, visit: fields }, SETTINGS).priceChargedCents).toBe('0');
+});
+
 test.each([
   ['a future date', { date: '2027-04-14' }, 'date'],
   ['a price with three decimals', { priceChargedCents: '85.555' }, 'priceChargedCents'],
+  ['an empty price', { priceChargedCents: '' }, 'priceChargedCents'],
   ['a negative tip', { tipCents: '-5' }, 'tipCents'],
   ['a total above the maximum', { priceChargedCents: '999999999', tipCents: '5' }, 'tipCents'],
 ])('rejects %s', (_description, values, field) => {
