@@ -16,6 +16,8 @@ export interface SelectOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Matched by the search, and not shown. */
+  keywords?: string;
 }
 
 interface OptionListProps<Value> {
@@ -43,7 +45,9 @@ function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>)
 
   const searchKey = normalizeForSearch(searchText);
   const matches = options.filter(option =>
-    normalizeForSearch(`${option.label} ${option.description ?? ''}`).includes(searchKey),
+    normalizeForSearch([option.label, option.description, option.keywords].join(' ')).includes(
+      searchKey,
+    ),
   );
   return (
     <>
