@@ -91,6 +91,8 @@ test('a new client book', async ({ phone, capture, themeId }) => {
   await capture('card-empty');
   await phone.tap('Add visit');
   await capture('visit-new');
+  await phone.tap('Save visit');
+  await capture('visit-errors');
   await phone.tap(/^Client:/);
   await phone.tap('New client');
   await capture('picker-new-client');
@@ -110,6 +112,13 @@ test('long content and denied notifications', async ({ phone, capture, themeId }
       'Roots: 30 g 6N + 10 g 6A\nMids: 20 g 7N + 20 g 7G, diluted for the last ten minutes',
     developerVol: 10,
     processMinutes: 120,
+  });
+  await pushRecord(account, 'appointment', {
+    clientId,
+    service: 'Gloss',
+    start: '2027-03-09T16:00:00.000Z',
+    durationMin: 60,
+    status: 'noShow',
   });
   await pushRecord(account, 'client', {
     name: 'Noor Haddad',

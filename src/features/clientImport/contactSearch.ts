@@ -1,14 +1,11 @@
 import { normalizeForSearch } from '@foilio/domain/text';
 import type { DeviceContact } from '../../core/device/importSources.types';
+import { getSearchDigits } from '../clients/getSearchDigits';
 
 export interface ContactEntry {
   contact: DeviceContact;
   searchName: string;
   phoneDigits: string;
-}
-
-function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
 }
 
 /** Returns the contacts that have a name, in order of name. */
@@ -17,7 +14,7 @@ export function indexContacts(contacts: DeviceContact[]): ContactEntry[] {
     .map(contact => ({
       contact,
       searchName: normalizeForSearch(contact.name),
-      phoneDigits: contact.phones.map(extractDigits).join(),
+      phoneDigits: contact.phones.map(phone => phone.replace(/\D/g, '')).join(),
     }))
     .filter(({ searchName }) => searchName !== '')
     .sort((left, right) => (left.searchName < right.searchName ? -1 : 1));
@@ -26,7 +23,7 @@ export function indexContacts(contacts: DeviceContact[]): ContactEntry[] {
 /** Ignores case, accents and phone formatting. */
 export function searchContacts(entries: ContactEntry[], searchText: string): DeviceContact[] {
   const searchKey = normalizeForSearch(searchText);
-  const digits = /[a-z]/.test(searchKey) ? '' : extractDigits(searchKey);
+  const digits = getSearchDigits(searchKey);
   return entries
     .filter(
       ({ searchName, phoneDigits }) =>

@@ -28,7 +28,10 @@ export function ClientList({ resultKey, onPressClient, ...listProps }: ClientLis
   }, [resultKey]);
 
   function describeClient({ lastVisitAt, lastService, phone }: ClientListItem): string {
-    if (!lastVisitAt) return phone ? formatPhone(phone, country) : t('clients.list.noVisits');
+    if (!lastVisitAt) {
+      const noVisitsText = t('clients.list.noVisits');
+      return phone ? `${noVisitsText} · ${formatPhone(phone, country)}` : noVisitsText;
+    }
     return `${lastService || t('clients.visits.untitled')} · ${formatVisitDate(lastVisitAt)}`;
   }
 

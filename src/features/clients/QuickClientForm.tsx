@@ -11,6 +11,7 @@ import { TextButton } from '../../ui/components/TextButton';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { toNameOrPhone } from './clientForm';
 import { PhoneMatchNotice } from './PhoneMatchNotice';
+import { SectionPlaceholder } from './SectionPlaceholder';
 
 interface QuickClientFormProps {
   searchText: string;
@@ -35,10 +36,12 @@ export function QuickClientForm({ searchText, onChoose, onCancel }: QuickClientF
 
   return (
     <>
+      <SectionPlaceholder icon="account-plus-outline" message={t('clients.picker.newClientHint')} />
       <FormTextField
         control={control}
         name="name"
         label={t('clients.form.name')}
+        placeholder={t('clients.form.namePlaceholder')}
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}

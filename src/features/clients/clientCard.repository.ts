@@ -68,6 +68,13 @@ export async function readClientCard(database: SqlExecutor, clientId: string, to
       "WHERE clientId = ? AND start >= ? AND status = 'booked' ORDER BY start",
       [clientId, todayStart],
     ),
+    appointmentCount: await countRecords(database, 'appointment', 'WHERE clientId = ?', [clientId]),
+    noShows: await listRecords(
+      database,
+      'appointment',
+      "WHERE clientId = ? AND status = 'noShow' ORDER BY start DESC",
+      [clientId],
+    ),
     posts: await listRecentPosts(database, clientId),
     referrer: referredByClientId ? await findRecord(database, 'client', referredByClientId) : null,
     referredClients: await listReferredClients(database, clientId),

@@ -8,6 +8,7 @@ import { decodeRow } from '../../core/database/rowCodec';
 import type { SqlValue } from '../../core/device/storage.types';
 import type { Page } from '../../core/query/usePagedQuery';
 import { CLIENT_SUMMARY_COLUMNS, type ClientSummary } from './clientSummary';
+import { getSearchDigits } from './getSearchDigits';
 
 export const CLIENT_LIST_TABLES = [...CLIENT_ACTIVITY_TABLES, 'post'] as const;
 
@@ -51,7 +52,7 @@ function createSearchCondition(searchText: string): SqlCondition {
   const searchKey = normalizeForSearch(searchText);
   const words = searchKey.split(/\s+/, MAX_SEARCH_WORD_COUNT);
   const nameSql = words.map(() => 'instr(searchName, ?)').join(' AND ');
-  const digits = /[a-z]/.test(searchKey) ? '' : searchKey.replace(/\D/g, '');
+  const digits = getSearchDigits(searchKey);
   if (digits === '') return { sql: nameSql, parameters: words };
   // E.164 replaces the leading zeros of a dialed number with "+" and up to three digits.
   return {

@@ -1,7 +1,7 @@
 import type { FormulaContent } from '@foilio/domain/entities/clientBook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/components/Badge';
 import { Text } from '../../ui/components/Text';
 import { Column, Row } from '../../ui/layout/Stacks';
@@ -17,7 +17,6 @@ interface FormulaDetailsProps {
 
 export function FormulaDetails({ formula, action }: FormulaDetailsProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const { developerVol, processMinutes } = formula;
   const lines = [
     { label: t('clients.formulas.base'), text: formula.baseColor },
@@ -29,18 +28,14 @@ export function FormulaDetails({ formula, action }: FormulaDetailsProps) {
   return (
     <Column gap="xs">
       {lines.map(({ label, text }) => (
-        <Row key={label} align="flex-start">
-          <Text
-            variant="caption"
-            color="textMuted"
-            style={[styles.label, { minWidth: LABEL_WIDTH * Math.min(fontScale, 2) }]}
-          >
+        <View key={label} style={styles.line}>
+          <Text variant="caption" color="textMuted" style={styles.label}>
             {label}
           </Text>
           <Text variant="bodyMedium" selectable style={styles.text}>
             {text}
           </Text>
-        </Row>
+        </View>
       ))}
       {(developerVol !== null || processMinutes !== null) && (
         <View style={styles.footer}>
@@ -60,8 +55,10 @@ export function FormulaDetails({ formula, action }: FormulaDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { paddingTop: 1 },
-  text: { flex: 1 },
+  // A mix that does not fit beside its label moves below it, so that it breaks less often.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  label: { minWidth: LABEL_WIDTH, paddingTop: 1 },
+  text: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

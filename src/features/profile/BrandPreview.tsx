@@ -30,7 +30,11 @@ export function BrandPreview({ businessName, handle, logoUri }: BrandPreviewProp
           <Text variant="title" color="onHero" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="onHeroMuted" numberOfLines={1}>{`/@${handle}`}</Text>
+          <Text
+            variant="caption"
+            color="onHeroMuted"
+            numberOfLines={1}
+          >{`@${handle || t('account.setup.previewHandle')}`}</Text>
         </Column>
       </Row>
     </Card>

@@ -8,6 +8,7 @@ import { ClientActions } from '../../features/clients/card/ClientActions';
 import { ClientDetails } from '../../features/clients/card/ClientDetails';
 import { ClientOverview } from '../../features/clients/card/ClientOverview';
 import { DeleteClientDialog } from '../../features/clients/card/DeleteClientDialog';
+import { NoShowNotice } from '../../features/clients/card/NoShowNotice';
 import { NotesSection } from '../../features/clients/card/NotesSection';
 import { PinnedReminders } from '../../features/clients/card/PinnedReminders';
 import { ReferralsSection } from '../../features/clients/card/ReferralsSection';
@@ -86,6 +87,7 @@ function ClientCardContent({ card, navigation, onDelete }: ClientCardContentProp
         <PinnedReminders reminders={card.reminders} onPressReminder={openReminder} />
         <ClientOverview card={card} />
         <ClientActions card={card} />
+        <NoShowNotice noShows={card.noShows} />
         <FormulaSection clientId={clientId} />
         <UpcomingAppointments appointments={card.upcomingAppointments} />
         <VisitHistorySection clientId={clientId} visitCount={card.statistics.visitCount} />

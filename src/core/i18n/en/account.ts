@@ -15,7 +15,7 @@ export const account = {
     providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
     errors: {
       unreachable: 'Can’t reach Foilio. Check your connection.',
-      tooManyCodes: 'That’s 5 codes in an hour. Use the newest one, or try again later.',
+      tooManyCodes: 'That’s too many codes in an hour. Use the newest one, or try again later.',
       mailUnavailable: 'We couldn’t send the email just now.',
       failed: 'That didn’t go through.',
     },
@@ -73,6 +73,7 @@ export const account = {
     title: 'Set up your business',
     previewLabel: 'Your public page',
     previewName: 'Your business',
+    previewHandle: 'your-handle',
     theme: 'Theme',
     rentSection: 'Chair rent',
     rentAmount: 'Rent amount',

@@ -59,7 +59,7 @@ export const clientImport = {
     notes: 'Notes',
     referrerName: 'Referred by',
     allergyTags: 'Allergy tags',
-    birthDay: 'Day of birth',
+    birthDay: 'Birth day (1–31)',
     birthMonth: 'Birth month',
     birthYear: 'Birth year',
   },

@@ -49,6 +49,7 @@ export const clients = {
     lastVisit: 'Last visit {{date}}',
     newClient: 'New client',
     noClient: 'No client',
+    newClientHint: 'A name is enough for now. Add allergies and more on their card.',
     addClient: 'Add client',
     backToSearch: 'Back to search',
     empty: 'No clients to choose from yet.',
@@ -92,7 +93,11 @@ export const clients = {
     interval: 'Comes every',
     intervalWeeks: '{{count}} wk',
     intervalDays: '{{count}} d',
+    book: 'Book',
     rebook: 'Rebook',
+    noShows_one: '{{count}} no-show.',
+    noShows_other: '{{count}} no-shows.',
+    lastNoShow: 'Last missed {{date}}.',
     addVisit: 'Add visit',
     text: 'Text {{name}}',
     call: 'Call {{name}}',
@@ -125,7 +130,7 @@ export const clients = {
   deletion: {
     title: 'Delete {{name}}?',
     message:
-      'Their details, formulas, reminders, appointments and booking requests are removed for good. Past visits and payments stay in your totals as “Deleted client”.',
+      'Their card, formulas, appointments and requests are removed for good. Past payments stay in your totals as “Deleted client”.',
     unpublish_one: 'Make their public look private',
     unpublish_other: 'Make their {{count}} public looks private',
     done: '{{name}} was deleted',

@@ -10,7 +10,7 @@ export const dataExport = {
     title: 'What’s inside',
     clients: 'Clients',
     formulas: 'Formulas',
-    bookings: 'Appointments and visits',
+    bookings: 'Bookings and visits',
     money: 'Payments and expenses',
     posts: 'Posts and their photos',
     supplies: 'Supplies',

@@ -49,14 +49,12 @@ export const plan = {
   offline: 'Upgrading needs a connection.',
   priceUnavailable: 'The store didn’t send a price.',
   outcomes: {
-    pending: 'Your purchase is waiting for approval. Pro turns on by itself once it goes through.',
+    pending: 'Waiting for approval. Pro turns on once it goes through.',
     cancelled: 'Purchase cancelled. You weren’t charged.',
     storeFailed: 'The store couldn’t finish that. Try again in a moment.',
-    unconfirmed:
-      'The store has your purchase, but we couldn’t confirm it yet. Pro turns on as soon as we can.',
+    unconfirmed: 'Purchased. Pro turns on as soon as we can confirm it.',
     refused: 'We couldn’t confirm that purchase with the store.',
-    otherAccount:
-      'That subscription belongs to another Foilio account. Sign in to that one to use it.',
+    otherAccount: 'That subscription belongs to another Foilio account.',
     nothingToRestore: 'This store account has no active Pro subscription.',
   },
 } as const;

@@ -119,6 +119,24 @@ describe('deleteClient', () => {
 });
 
 describe('readClientCard', () => {
+  test('lists no-shows, newest first', async () => {
+    const { id: clientId } = await createRecord(session, 'client', { name: 'Theo Park' });
+    const createAppointment = (start, status) =>
+      createRecord(session, 'appointment', {
+        clientId,
+        service: 'Cut',
+        durationMin: 30,
+        start,
+        status,
+      });
+    const january = await createAppointment('2027-01-12T16:00:00.000Z', 'noShow');
+    await createAppointment('2027-02-09T16:00:00.000Z', 'cancelled');
+    const march = await createAppointment('2027-03-09T16:00:00.000Z', 'noShow');
+
+    const { noShows } = await readClientCard(session.database, clientId, TEST_NOW);
+    expect(noShows.map(({ id }) => id)).toEqual([march.id, january.id]);
+  });
+
   test('totals the visits, the payments with tips and the median gap', async () => {
     const source = { clientId: maya.id };
     await submitVisitLog(session, source, {

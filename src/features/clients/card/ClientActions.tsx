@@ -17,17 +17,18 @@ export function ClientActions({ card }: { card: ClientCard }) {
   const navigation = useNavigation();
   const { sendText, startCall } = useContactClient();
   const { id: clientId, name, phone } = card.client;
+  const hasHistory = card.statistics.visitCount + card.appointmentCount > 0;
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <Column gap="xs">
       <View style={styles.row}>
         <Button
-          label={t('clients.card.rebook')}
+          label={t(hasHistory ? 'clients.card.rebook' : 'clients.card.book')}
           icon={hasIcons ? 'calendar-refresh-outline' : undefined}
           isSmall
           style={styles.button}
-          onPress={() => navigation.navigate('AppointmentEdit', { clientId, isRebook: true })}
+          onPress={() => navigation.navigate('AppointmentEdit', { clientId, isRebook: hasHistory })}
         />
         <Button
           label={t('clients.card.addVisit')}
