@@ -114,11 +114,19 @@ export class RecordWriter implements SqlExecutor {
       await this.applyUpdate(entity, record, changes, updatedAt);
   }
 
-  async delete(entity: EntityName, id: string): Promise<void> {
-    await deleteRows(this.transaction, entity, [id]);
-    // A delete beats any edit, so the record's earlier ops are obsolete.
-    await deleteRecordOps(this.transaction, entity, id);
-    await this.enqueue(entity, [{ ...this.createOp(entity, id, {}, this.now), op: 'delete' }]);
+  delete(entity: EntityName, id: string): Promise<void> {
+    return this.deleteMany(entity, [id]);
+  }
+
+  async deleteMany(entity: EntityName, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await deleteRows(this.transaction, entity, ids);
+    // A delete beats any edit, so the records' earlier ops are obsolete.
+    await deleteRecordOps(this.transaction, entity, ids);
+    await this.enqueue(
+      entity,
+      ids.map(id => ({ ...this.createOp(entity, id, {}, this.now), op: 'delete' })),
+    );
   }
 
   setLocalValue(key: string, value: unknown): Promise<void> {

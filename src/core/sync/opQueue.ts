@@ -93,12 +93,12 @@ export async function hasSendableOps(database: SqlExecutor): Promise<boolean> {
 export async function deleteRecordOps(
   transaction: SqlExecutor,
   entity: EntityName,
-  entityId: string,
+  entityIds: string[],
 ): Promise<void> {
-  await transaction.query('DELETE FROM syncOp WHERE entityId = ? AND entity = ?', [
-    entityId,
-    entity,
-  ]);
+  await transaction.query(
+    'DELETE FROM syncOp WHERE entityId IN (SELECT value FROM json_each(?)) AND entity = ?',
+    [JSON.stringify(entityIds), entity],
+  );
 }
 
 export async function deleteOps(transaction: SqlExecutor, ops: QueuedOp[]): Promise<void> {

@@ -24,7 +24,7 @@ async function keepCopy(
 ): Promise<void> {
   const record = await findRecord(transaction, entity, entityId);
   if (!record) return;
-  await deleteRecordOps(transaction, entity, entityId);
+  await deleteRecordOps(transaction, entity, [entityId]);
   if (UNRESTORABLE_ENTITIES.includes(entity)) return;
   const { id, updatedAt, ...payload } = record;
   await enqueueOps(transaction, [

@@ -74,5 +74,5 @@ export async function listLaterRepeatIds(
 }
 
 export async function deleteAppointments(writer: RecordWriter, ids: string[]): Promise<void> {
-  for (const id of ids) await writer.delete('appointment', id);
+  await writer.deleteMany('appointment', ids);
 }

@@ -31,12 +31,10 @@ export async function deleteClient(
     }
   }
   for (const { entity, referenceField, effect } of CLIENT_DELETION_RULES) {
-    for (const { id } of await listRecords(writer, entity, `WHERE ${referenceField} = ?`, [
-      clientId,
-    ])) {
-      if (effect === 'delete') await writer.delete(entity, id);
-      else await writer.update(entity, id, effect);
-    }
+    const records = await listRecords(writer, entity, `WHERE ${referenceField} = ?`, [clientId]);
+    const ids = records.map(record => record.id);
+    if (effect === 'delete') await writer.deleteMany(entity, ids);
+    else for (const id of ids) await writer.update(entity, id, effect);
   }
   await writer.delete('client', clientId);
 }

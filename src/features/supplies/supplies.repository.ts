@@ -4,7 +4,7 @@ import { isLowStock } from '@foilio/domain/stock';
 import { normalizeForSearch } from '@foilio/domain/text';
 import { toInstant } from '@foilio/domain/time/instant';
 import type { SqlExecutor } from '../../core/database/Database';
-import { listRecords, RecordNotFoundError } from '../../core/database/readRecords';
+import { RecordNotFoundError } from '../../core/database/readRecords';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
 
 export const SUPPLY_TABLES = ['supplyItem', 'supplyAdjustment'] as const;
@@ -104,8 +104,12 @@ export async function updateSupply(
 /** The item is deleted first, so that deleting an adjustment does not recompute its stock. */
 export async function deleteSupply(writer: RecordWriter, supplyItemId: string): Promise<void> {
   await writer.delete('supplyItem', supplyItemId);
-  const adjustments = await listRecords(writer, 'supplyAdjustment', 'WHERE supplyItemId = ?', [
-    supplyItemId,
-  ]);
-  for (const { id } of adjustments) await writer.delete('supplyAdjustment', id);
+  const adjustments = await writer.query<{ id: string }>(
+    'SELECT id FROM supplyAdjustment WHERE supplyItemId = ?',
+    [supplyItemId],
+  );
+  await writer.deleteMany(
+    'supplyAdjustment',
+    adjustments.map(adjustment => adjustment.id),
+  );
 }
