@@ -12,12 +12,22 @@ function createActivityTriggers(table: 'visit' | 'appointment'): string[] {
 }
 
 /** A client without a median gap uses the rebook interval of their last service. */
-function createServiceTrigger(event: 'Insert' | 'Update' | 'Delete', condition: string): string {
-  return `CREATE TRIGGER service${event}InvalidatesClients AFTER ${event} ON service
-    WHEN ${condition} BEGIN
-      UPDATE client SET isActivityStale = 1
-      WHERE lastVisitAt IS NOT NULL AND medianGapDays IS NULL AND NOT isActivityStale;
-    END`;
+function createServiceTriggers(): string[] {
+  const invalidateClients = (row: 'old' | 'new') => `
+    UPDATE client SET isActivityStale = 1
+    WHERE lastVisitAt IS NOT NULL AND medianGapDays IS NULL AND NOT isActivityStale AND (
+      lastService = ${row}.name COLLATE NOCASE
+      OR EXISTS (SELECT 1 FROM appointment WHERE clientId = client.id AND serviceId = ${row}.id)
+    );`;
+  return [
+    `CREATE TRIGGER serviceInsertInvalidatesClients AFTER INSERT ON service
+    WHEN new.rebookIntervalWeeks IS NOT NULL BEGIN ${invalidateClients('new')} END`,
+    `CREATE TRIGGER serviceUpdateInvalidatesClients AFTER UPDATE ON service
+    WHEN new.name <> old.name OR new.rebookIntervalWeeks IS NOT old.rebookIntervalWeeks
+    BEGIN ${invalidateClients('old')} ${invalidateClients('new')} END`,
+    `CREATE TRIGGER serviceDeleteInvalidatesClients AFTER DELETE ON service
+    WHEN old.rebookIntervalWeeks IS NOT NULL BEGIN ${invalidateClients('old')} END`,
+  ];
 }
 
 export const clientBookStatements = [
@@ -59,10 +69,5 @@ export const clientBookStatements = [
   'CREATE INDEX visitByDate ON visit (date, productCostCents, priceChargedCents, service)',
   ...createActivityTriggers('visit'),
   ...createActivityTriggers('appointment'),
-  createServiceTrigger('Insert', 'new.rebookIntervalWeeks IS NOT NULL'),
-  createServiceTrigger(
-    'Update',
-    'new.name <> old.name OR new.rebookIntervalWeeks IS NOT old.rebookIntervalWeeks',
-  ),
-  createServiceTrigger('Delete', 'old.rebookIntervalWeeks IS NOT NULL'),
+  ...createServiceTriggers(),
 ];
