@@ -9,6 +9,8 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA fullfsync = ON',
   // Android has no system temporary directory for large sorts and statement journals.
   'PRAGMA temp_store = MEMORY',
+  // In KiB. The index pages that one synced page changes overflow the default of 2,000.
+  'PRAGMA cache_size = -16000',
 ];
 
 export const sqlite: SqliteDriver = {

@@ -1,7 +1,9 @@
+import { parseNewRecord } from '@foilio/domain/sync/validatePayload';
 import { addDays } from '@foilio/domain/time/localDate';
 import { toInstantRange } from '@foilio/domain/time/timeZone';
 import { createRecord } from '../../../../test/support/clientBook';
 import { openOfflineSession } from '../../../../test/support/testSession';
+import { applyPulledRecords } from '../../../core/sync/applyPulledRecords';
 import { listClients, listRebookDueClients } from '../clientList.repository';
 
 const TODAY = '2027-04-13';
@@ -73,7 +75,6 @@ describe('sorting', () => {
     const annId = await createClient('Ann');
     const beaId = await createClient('Bea');
     const visit = await createRecord(session, 'visit', { clientId: annId, date: getInstant(-1) });
-    await listNames('lastVisit');
     await session.write(writer => writer.update('visit', visit.id, { clientId: beaId }));
     expect(await listNames('lastVisit')).toEqual(['Bea', 'Ann']);
   });
@@ -82,8 +83,20 @@ describe('sorting', () => {
     const id = crypto.randomUUID();
     await createClient('Ann');
     await createRecord(session, 'visit', { clientId: id, date: getInstant(-1) });
-    await listNames('lastVisit');
     await session.write(writer => writer.create('client', { name: 'Bea' }, { id }));
+    expect(await listNames('lastVisit')).toEqual(['Bea', 'Ann']);
+  });
+
+  test('by last visit counts a visit that was pulled from the server', async () => {
+    await createClient('Ann');
+    const clientId = await createClient('Bea');
+    const id = crypto.randomUUID();
+    const date = getInstant(-1);
+    const payload = parseNewRecord('visit', id, { clientId, date, createdAt: date });
+    const record = { entity: 'visit', id, payload, updatedAt: date, deleted: false };
+    await session.database.runTransaction(transaction =>
+      applyPulledRecords(transaction, [record], []),
+    );
     expect(await listNames('lastVisit')).toEqual(['Bea', 'Ann']);
   });
 
@@ -109,7 +122,6 @@ describe('rebook due', () => {
   test('uses the rebook interval of the service after one visit', async () => {
     await createClient('Ruth', [-28]);
     await createClient('Noor', [-27]);
-    await listNames('rebookDue');
     await createRecord(session, 'service', {
       name: 'cut',
       durationMin: 60,
@@ -136,14 +148,12 @@ describe('rebook due', () => {
 
   test('ends when an appointment is booked', async () => {
     const clientId = await createClient('Ruth', [-90, -60]);
-    await listNames('rebookDue');
     await createAppointment(clientId, 0);
     expect(await listNames('rebookDue')).toEqual([]);
   });
 
   test('resumes when that appointment is deleted', async () => {
     const { id } = await createAppointment(await createClient('Ruth', [-90, -60]), 7);
-    await listNames('rebookDue');
     await session.write(writer => writer.delete('appointment', id));
     expect(await listNames('rebookDue')).toEqual(['Ruth']);
   });
