@@ -2,7 +2,7 @@ import type { BookingRequest } from '@foilio/domain/entities/scheduling';
 import { findDerivedRecord } from '../../core/database/findDerivedRecord';
 import { getRecord } from '../../core/database/readRecords';
 import type { RecordWriter } from '../../core/sync/RecordWriter';
-import { mentionsAllergy } from '../clientImport/values/mentionsAllergy';
+import { mentionsAllergy } from '../clients/mentionsAllergy';
 import { findConflict } from './availability.repository';
 import type { NewAppointment, SaveResult } from './saveAppointment';
 

@@ -2,11 +2,11 @@ import { allergyTagsSchema } from '@foilio/domain/entities/clientBook';
 import type { Birthday } from '@foilio/domain/entities/crossFieldRules';
 import { emailSchema, MAX_TEXT_LENGTH } from '@foilio/domain/entities/fields';
 import { addAllergyTags } from '../clients/allergies';
+import { mentionsAllergy } from '../clients/mentionsAllergy';
 import type { ClientRow, RowWarning } from './clientImport.types';
 import { formatNoteLine } from './formatNoteLine';
 import type { RowValues } from './rowValues';
 import { hasText, joinLines, splitValues, truncateText } from './values/cellText';
-import { mentionsAllergy } from './values/mentionsAllergy';
 import { parseBirthday, type DateOrder } from './values/parseBirthday';
 import { readPhones } from './values/readPhones';
 

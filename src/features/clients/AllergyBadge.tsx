@@ -5,7 +5,7 @@ import type { ClientAllergies } from './clientSummary';
 
 const MAX_NAMED_TAG_LENGTH = 15;
 
-/** Renders nothing for a client who has neither an allergy nor imported notes to review. */
+/** Renders nothing for a client who has neither an allergy nor notes to review. */
 export function AllergyBadge({ client }: { client: ClientAllergies | null | undefined }) {
   const { t } = useTranslation();
   if (!client) return null;

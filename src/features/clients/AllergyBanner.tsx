@@ -13,7 +13,7 @@ interface AllergyBannerProps {
   client: ClientAllergies | null | undefined;
 }
 
-/** Renders nothing for a client who has neither an allergy nor imported notes to review. */
+/** Renders nothing for a client who has neither an allergy nor notes to review. */
 export function AllergyBanner({ client }: AllergyBannerProps) {
   const { t } = useTranslation();
   if (!client) return null;

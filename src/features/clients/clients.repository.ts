@@ -12,7 +12,7 @@ export function saveClient(
   baseline: Client | null,
 ): Promise<Client> {
   if (!baseline) return writer.create('client', fields);
-  // The form opens on the imported notes when they need a review, so saving it completes that.
+  // The form opens on the notes when they need a review, so saving it completes that.
   return writer.update('client', baseline.id, { ...fields, needsAllergyReview: false }, baseline);
 }
 

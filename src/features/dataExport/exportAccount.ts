@@ -61,7 +61,7 @@ export async function exportAccount(
   }
 
   async function* generateEntries(): AsyncGenerator<ZipEntry> {
-    yield* createRecordEntries(database, exportedAt, advanceProgress);
+    yield* createRecordEntries(database, exportedAt, timeZone, advanceProgress);
     for (const { path, photo } of photos) {
       const bytesOrReason = await readPhoto(photo);
       if (typeof bytesOrReason === 'string') {

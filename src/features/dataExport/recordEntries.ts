@@ -3,12 +3,12 @@ import type { Instant } from '@foilio/domain/time/instant';
 import { strToU8 } from 'fflate';
 import type { SqlExecutor } from '../../core/database/Database';
 import { listRecordColumns } from '../../core/database/rowCodec';
-import { toCsv, type CsvCell } from '../documents/csv';
+import { toCsv } from '../documents/csv';
+import { getCsvHeading, sortCsvColumns, toCsvCell } from './csvColumns';
 import { getCsvComputedColumns, readRecordPages } from './dataExport.repository';
 import type { ZipEntry } from './streamZip';
 
 const FORMAT_VERSION = 1;
-const CENTS_SUFFIX_PATTERN = /Cents$/;
 
 const CSV_FILE_NAMES: Record<EntityName, string> = {
   stylist: 'business',
@@ -46,24 +46,18 @@ async function* streamJson(database: SqlExecutor, exportedAt: Instant, onPage: P
   yield strToU8('}}\n');
 }
 
-function convertToCell(value: unknown, isCents: boolean): CsvCell {
-  if (typeof value === 'number' && isCents) return value / 100;
-  if (value === null || typeof value !== 'object') return value as CsvCell;
-  const isTextList = Array.isArray(value) && value.every(item => typeof item === 'string');
-  return isTextList ? value.join(', ') : JSON.stringify(value);
-}
-
-/** Amounts are in currency units, so `amountCents` becomes `amount`. */
-async function* streamCsv(database: SqlExecutor, entity: EntityName, onPage: PageListener) {
+async function* streamCsv(
+  database: SqlExecutor,
+  entity: EntityName,
+  timeZone: string,
+  onPage: PageListener,
+) {
   const computedColumns = getCsvComputedColumns(entity);
-  const columns = [...Object.keys(computedColumns), ...listRecordColumns(entity)].map(name => ({
-    name,
-    isCents: CENTS_SUFFIX_PATTERN.test(name),
-  }));
-  yield strToU8(toCsv([columns.map(({ name }) => name.replace(CENTS_SUFFIX_PATTERN, ''))]));
+  const columns = sortCsvColumns([...listRecordColumns(entity), ...Object.keys(computedColumns)]);
+  yield strToU8(toCsv([columns.map(getCsvHeading)]));
   for await (const records of readRecordPages(database, entity, computedColumns)) {
     const rows = records.map(record =>
-      columns.map(({ name, isCents }) => convertToCell(record[name], isCents)),
+      columns.map(column => toCsvCell(column, record[column], timeZone)),
     );
     // Only the start of the file keeps its byte order mark.
     yield strToU8(toCsv(rows).replace(/^\uFEFF/, '\r\n'));
@@ -75,6 +69,7 @@ async function* streamCsv(database: SqlExecutor, entity: EntityName, onPage: Pag
 export function createRecordEntries(
   database: SqlExecutor,
   exportedAt: Instant,
+  timeZone: string,
   onPage: PageListener,
 ): ZipEntry[] {
   return [
@@ -82,7 +77,7 @@ export function createRecordEntries(
     ...ENTITY_NAMES.map(entity => ({
       path: `csv/${CSV_FILE_NAMES[entity]}.csv`,
       shouldCompress: true,
-      chunks: streamCsv(database, entity, onPage),
+      chunks: streamCsv(database, entity, timeZone, onPage),
     })),
   ];
 }

@@ -16,10 +16,10 @@ export const clients = {
     sensitiveScalp: 'Sensitive scalp.',
     notesOnly: 'Allergy:',
     reviewBadge: 'Check notes',
-    reviewTitle: 'The imported notes may mention an allergy.',
+    reviewTitle: 'The notes may mention an allergy.',
     reviewMessage: 'Check them before you mix.',
     reviewAction: 'Review notes',
-    reviewHeading: 'Review the imported notes.',
+    reviewHeading: 'Review the notes.',
     reviewHint: 'Add any allergy below. Saving marks them as reviewed.',
   },
   list: {

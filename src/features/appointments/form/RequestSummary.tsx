@@ -6,7 +6,7 @@ import { Banner } from '../../../ui/components/Banner';
 import { Card } from '../../../ui/components/Card';
 import { Text } from '../../../ui/components/Text';
 import { Column } from '../../../ui/layout/Stacks';
-import { mentionsAllergy } from '../../clientImport/values/mentionsAllergy';
+import { mentionsAllergy } from '../../clients/mentionsAllergy';
 
 interface RequestSummaryProps {
   request: BookingRequest;

@@ -80,6 +80,20 @@ describe('records', () => {
     ]);
   });
 
+  test('writes an evening visit on its day in the business time zone', async () => {
+    const { create, runExport } = await createExporter();
+    const amounts = { priceChargedCents: 0, productCostCents: 0 };
+    await create('visit', { date: '2027-04-13T01:30:00.000Z', service: 'Cut', ...amounts });
+    expect((await runExport()).readCsv('visits')).toMatchObject([{ date: '2027-04-12 20:30' }]);
+  });
+
+  test('starts the clients file with the name', async () => {
+    const { create, runExport } = await createExporter();
+    await create('client', { name: 'Mia' });
+    const [row] = (await runExport()).readCsv('clients');
+    expect(Object.keys(row)[0]).toBe('name');
+  });
+
   test('writes the current quantity of a supply', async () => {
     const { create, runExport } = await createExporter();
     const item = await create('supplyItem', { name: 'Foils', category: 'foils', unit: 'box' });
