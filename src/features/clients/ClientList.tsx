@@ -3,17 +3,14 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStylist } from '../../core/session/useStylist';
-import { Badge } from '../../ui/components/Badge';
-import { ListRow } from '../../ui/components/ListRow';
-import { hasAllergy } from './allergies';
-import { AllergyBadge } from './AllergyBadge';
-import { ClientAvatar } from './ClientAvatar';
 import type { ClientListItem } from './clientList.repository';
+import { ClientListRow } from './ClientListRow';
 import { useFormatVisitDate } from './useFormatVisitDate';
 
 interface ClientListProps extends Omit<FlashListProps<ClientListItem>, 'renderItem'> {
   /** The list returns to its top when this changes. */
   resultKey: string;
+  /** While this keeps its identity, only the rows that changed render again. */
   onPressClient: (client: ClientListItem) => void;
 }
 
@@ -35,11 +32,6 @@ export function ClientList({ resultKey, onPressClient, ...listProps }: ClientLis
     return `${lastService || t('clients.visits.untitled')} · ${formatVisitDate(lastVisitAt)}`;
   }
 
-  function renderBadge(client: ClientListItem) {
-    if (hasAllergy(client) || client.needsAllergyReview) return <AllergyBadge client={client} />;
-    return client.isRebookDue && <Badge tone="warning" label={t('clients.list.rebookDue')} />;
-  }
-
   return (
     <FlashList
       ref={list}
@@ -50,13 +42,7 @@ export function ClientList({ resultKey, onPressClient, ...listProps }: ClientLis
       onEndReachedThreshold={2}
       {...listProps}
       renderItem={({ item: client }) => (
-        <ListRow
-          title={client.name}
-          subtitle={describeClient(client)}
-          leading={<ClientAvatar client={client} />}
-          trailing={renderBadge(client)}
-          onPress={() => onPressClient(client)}
-        />
+        <ClientListRow client={client} subtitle={describeClient(client)} onPress={onPressClient} />
       )}
     />
   );

@@ -1,6 +1,7 @@
 import { formatShortDate } from '@foilio/domain/formatters';
 import type { LocalDate } from '@foilio/domain/time/localDate';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../core/session/useStylist';
@@ -92,12 +93,12 @@ function ClientRow({ entry, today }: RowProps<PaymentEntry | VisitEntry>) {
 }
 
 /** Opens the entry's record. A payment that belongs to a visit opens that visit. */
-export function LedgerRow({ entry, today }: RowProps<LedgerEntry>) {
+export const LedgerRow = memo(function LedgerRow({ entry, today }: RowProps<LedgerEntry>) {
   return entry.kind === 'expense' ? (
     <ExpenseRow entry={entry} today={today} />
   ) : (
     <ClientRow entry={entry} today={today} />
   );
-}
+});
 
 const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end', gap: 2 } });

@@ -1,4 +1,6 @@
 import type { Post } from '@foilio/domain/entities/post';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/components/Text';
@@ -14,13 +16,16 @@ export const POST_TILE_PADDING = spacing.sm / 2;
 interface PostTileProps {
   post: Post;
   subtitle: string;
-  onPress: () => void;
 }
 
-export function PostTile({ post, subtitle, onPress }: PostTileProps) {
+export const PostTile = memo(function PostTile({ post, subtitle }: PostTileProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable
+      onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
+      style={styles.tile}
+    >
       <View style={styles.photos}>
         <PostPhoto {...getPostPhoto(post, 'after')} size="thumbnail" style={styles.afterPhoto} />
         {hasBeforePhoto(post) && (
@@ -42,7 +47,7 @@ export function PostTile({ post, subtitle, onPress }: PostTileProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: POST_TILE_PADDING, paddingBottom: spacing.md },

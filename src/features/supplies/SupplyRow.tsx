@@ -1,5 +1,6 @@
 import { isLowStock } from '@foilio/domain/stock';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
@@ -16,7 +17,7 @@ interface StockChange {
   quantity: number;
 }
 
-export function SupplyRow({ supply }: { supply: Supply }) {
+export const SupplyRow = memo(function SupplyRow({ supply }: { supply: Supply }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stepMutation = useWriteMutation((writer, change: StockChange) =>
@@ -61,7 +62,7 @@ export function SupplyRow({ supply }: { supply: Supply }) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: spacing.sm },

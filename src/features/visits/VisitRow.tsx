@@ -1,6 +1,7 @@
 import { formatShortDate } from '@foilio/domain/formatters';
 import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../core/session/useNow';
@@ -14,7 +15,13 @@ import { usePaymentMethodLabel } from '../money/PaymentMethodField';
 import { PostPhoto } from '../photos/PostPhoto';
 import type { VisitHistoryItem } from './visitHistory.repository';
 
-export function VisitRow({ visit, hasDivider }: { visit: VisitHistoryItem; hasDivider?: boolean }) {
+export const VisitRow = memo(function VisitRow({
+  visit,
+  hasDivider,
+}: {
+  visit: VisitHistoryItem;
+  hasDivider?: boolean;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -56,7 +63,7 @@ export function VisitRow({ visit, hasDivider }: { visit: VisitHistoryItem; hasDi
       onPress={() => navigation.navigate('VisitLog', { visitId: visit.id })}
     />
   );
-}
+});
 
 const useStyles = createStyles(colors => ({
   thumbnail: {

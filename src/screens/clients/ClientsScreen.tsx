@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocalQuery } from '../../core/query/useLocalQuery';
@@ -32,6 +32,11 @@ export function ClientsScreen({ navigation, route }: TabScreenProps<'Clients'>) 
     tables: ['client'],
     read: hasAnyClient,
   });
+
+  const openClient = useCallback(
+    ({ id }: { id: string }) => navigation.navigate('ClientCard', { clientId: id }),
+    [navigation],
+  );
 
   function changeView(nextView: ClientListView): void {
     navigation.setParams({ filter: nextView === 'rebookDue' ? nextView : undefined });
@@ -103,7 +108,7 @@ export function ClientsScreen({ navigation, route }: TabScreenProps<'Clients'>) 
         resultKey={`${view}:${searchText}`}
         contentContainerStyle={contentPadding}
         onEndReached={loadMore}
-        onPressClient={client => navigation.navigate('ClientCard', { clientId: client.id })}
+        onPressClient={openClient}
         ListEmptyComponent={
           items && (
             <NoClientMatches

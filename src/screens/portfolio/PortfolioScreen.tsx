@@ -63,13 +63,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
     const subtitle =
       formatLeadingMetric(getPostMetrics(metrics, post.id)) ??
       formatShortDate(toLocalDate(post.createdAt, timeZone), today);
-    return (
-      <PostTile
-        post={post}
-        subtitle={subtitle}
-        onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
-      />
-    );
+    return <PostTile post={post} subtitle={subtitle} />;
   }
 
   return (
