@@ -2,12 +2,12 @@ import { DEFAULT_THEME_ID, getTheme } from '@foilio/domain/themes';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useStylist } from '../../core/session/useStylist';
 import { Text } from '../../ui/components/Text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { CapturableLogo } from '../logo/CapturableLogo';
+import { QrCode } from './QrCode';
 
 export const QR_CARD_SIZE_PX = { width: 1080, height: 1350 };
 
@@ -37,7 +37,7 @@ export function QrCard({ url, width, ref }: QrCardProps) {
           </Text>
         </View>
         <View style={styles.code}>
-          <QRCode value={url} size={width * 0.48} color={QR_COLORS.text} />
+          <QrCode text={url} size={width * 0.48} color={QR_COLORS.text} />
         </View>
         <View style={styles.textGroup}>
           <Text variant="bodyStrong" color="onHero" allowFontScaling={false}>
