@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountGate } from './src/app/AccountGate';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
 import { DeviceContext, type DeviceServices } from './src/core/device/DeviceServices';
@@ -19,8 +19,8 @@ export function App({ device }: { device: DeviceServices }) {
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider preload={false}>
               <ErrorBoundary>
                 <AccountGate />
               </ErrorBoundary>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../ui/components/Icon';
 import { Text } from '../ui/components/Text';
 import { Touchable } from '../ui/components/Touchable';
+import { useBottomInset } from '../ui/layout/useBottomInset';
 import { useGutter } from '../ui/layout/useGutter';
 import { createStyles } from '../ui/theme';
 import { heights, radii, spacing } from '../ui/tokens';
@@ -36,18 +37,13 @@ const TABS = {
   { labelKey: string; icon: IconName; selectedIcon: IconName }
 >;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingHorizontal = useGutter() - spacing.sm;
+  const paddingBottom = Math.max(useBottomInset() - spacing.sm, spacing.xs);
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        { paddingHorizontal, paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
-      ]}
-    >
+    <View role="tablist" style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
       {state.routes.map((route, index) => {
         const { labelKey, icon, selectedIcon } = TABS[route.name as keyof TabRoutes];
         const isSelected = index === state.index;

@@ -14,6 +14,8 @@ export interface TextProps extends NativeTextProps {
   /** Equal-width digits, for times and money. */
   isTabular?: boolean;
   isCentered?: boolean;
+  /** React Native maps this prop to Android's live region on a `View`, but not on a `Text`. */
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -27,6 +29,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
       style={[
         typography[variant],

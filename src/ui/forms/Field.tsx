@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Text } from '../components/Text';
 import { createStyles } from '../theme';
 import { heights, radii, spacing, typography } from '../tokens';
@@ -22,12 +22,18 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+
+  // On a phone, the alert role alone announces nothing.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [error, label]);
+
   return (
     <View style={[styles.field, isFlexible && styles.flexible]}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        <Text variant="caption" color="danger" role="alert">
           {error}
         </Text>
       ) : null}

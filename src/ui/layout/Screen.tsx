@@ -3,8 +3,9 @@ import { useContext, useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles } from '../theme';
+import { createStyles, useColor } from '../theme';
 import { spacing } from '../tokens';
+import { useBottomInset } from './useBottomInset';
 import { useGutter } from './useGutter';
 
 interface ScreenProps {
@@ -30,10 +31,10 @@ export function useContentPadding(hasFooter = false) {
 
 export function Screen({ header, children, footer, isScrollable = true, refresh }: ScreenProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const spinnerColor = useColor('textMuted');
   const contentPadding = useContentPadding(Boolean(footer));
   const [footerHeight, setFooterHeight] = useState(0);
-  const footerInset = Math.max(insets.bottom - spacing.md, 0);
+  const footerInset = Math.max(useBottomInset() - spacing.md, 0);
 
   return (
     <View style={styles.screen}>
@@ -42,7 +43,8 @@ export function Screen({ header, children, footer, isScrollable = true, refresh 
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
           keyboardShouldPersistTaps="handled"
-          refreshControl={refresh && <RefreshControl {...refresh} />}
+          keyboardDismissMode="interactive"
+          refreshControl={refresh && <RefreshControl {...refresh} tintColor={spinnerColor} />}
           style={styles.body}
           contentContainerStyle={[styles.content, contentPadding]}
         >

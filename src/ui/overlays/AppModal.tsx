@@ -10,6 +10,7 @@ import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { overlayColors } from '../tokens';
+import { ToastHost } from './toast';
 
 /** A native modal lies above every other view, so the lock's cover is rendered inside it too. */
 export const ModalCoverContext = createContext<ReactNode>(null);
@@ -53,8 +54,15 @@ export function AppModal({ isVisible, onClose, onClosed, children }: AppModalPro
           onPress={onClose}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
-        <View aria-hidden={Boolean(cover)} style={styles.content}>
+        <View
+          aria-hidden={Boolean(cover)}
+          // Otherwise a change of aria-hidden reparents the children, and a field loses its focus.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={styles.content}
+        >
           {children}
+          <ToastHost />
         </View>
         {cover}
       </GestureHandlerRootView>

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
+import { useBottomInset } from '../layout/useBottomInset';
 import { createStyles } from '../theme';
 import { MOTION_DURATION_MS, radii, spacing } from '../tokens';
 import { AppModal, type AppModalProps } from './AppModal';
@@ -24,7 +25,7 @@ function SheetPanel({ title, isFullHeight, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  const contentStyle = [styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }];
+  const contentStyle = [styles.content, { paddingBottom: Math.max(useBottomInset(), spacing.lg) }];
 
   useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);
 

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '../components/Button';
 import { Dialog } from './Dialog';
@@ -21,8 +23,12 @@ const useConfirmationStore = create<ConfirmationState>(() => ({}));
 
 /** Resolves after the dialog has closed. On iOS it cannot open while a sheet is open. */
 export function askConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  // A dialog that has been answered is still closing, and its answer must not be lost.
+  if (useConfirmationStore.getState().isConfirmed !== undefined) return Promise.resolve(false);
+  cancelRequest();
+  Keyboard.dismiss();
   return new Promise(resolve =>
-    useConfirmationStore.setState({ request: { ...request, resolve } }, true),
+    useConfirmationStore.setState({ request: { ...request, resolve } }),
   );
 }
 
@@ -36,9 +42,16 @@ function resolveRequest(): void {
   request?.resolve(isConfirmed);
 }
 
+function cancelRequest(): void {
+  setAnswer(false);
+  resolveRequest();
+}
+
 export function ConfirmationHost() {
   const { t } = useTranslation();
   const { request, isConfirmed } = useConfirmationStore();
+  // A question of one account must not stay open after its session ends.
+  useEffect(() => cancelRequest, []);
   if (!request) return null;
   return (
     <Dialog

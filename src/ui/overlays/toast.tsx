@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,18 +15,35 @@ interface Toast {
   tone: keyof typeof DISPLAY_DURATIONS_MS;
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The mounted hosts, from back to front. */
+  hostIds: string[];
+}
+
+const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToastStore.setState({ toast: { message, tone } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Each native modal has its own host, because it covers the one below. Only the front one shows. */
+function useHostedToast(): Toast | null {
+  const hostId = useId();
+  useEffect(() => {
+    useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
+  }, [hostId]);
+  return useToastStore(({ toast, hostIds }) => (hostIds.at(-1) === hostId ? toast : null));
+}
+
 /** Shows toasts at the top, where neither the keyboard nor a footer covers them. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
+  const toast = useHostedToast();
 
   useEffect(() => {
     if (!toast) return;
