@@ -22,8 +22,11 @@ export function AccountGate() {
   const [loadError, setLoadError] = useState<Error>();
 
   useEffect(() => {
-    if (account.status === 'loading') loadCredentials(device).catch(setLoadError);
-  }, [account.status, device]);
+    loadCredentials(device).catch(setLoadError);
+    // The store outlives this component when Android destroys the activity or the app reloads
+    // after an error. The next mount is a launch, so it must not skip the lock as a new sign-in.
+    return () => useAccountStore.setState(useAccountStore.getInitialState());
+  }, [device]);
 
   if (loadError) throw loadError;
   if (account.status === 'loading') return null;

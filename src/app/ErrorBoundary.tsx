@@ -1,5 +1,6 @@
 import { Component, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 import { useDevice } from '../core/device/DeviceServices';
 import { Button } from '../ui/components/Button';
 import { EmptyState } from '../ui/components/EmptyState';
@@ -11,6 +12,7 @@ function RecoveryScreen({ onReload }: { onReload: () => void }) {
   useEffect(() => void device.hideSplashScreen(), [device]);
   return (
     <Screen header={null}>
+      <StatusBar barStyle="dark-content" />
       <EmptyState
         icon="refresh"
         sideIcons={['content-cut', 'hair-dryer-outline']}

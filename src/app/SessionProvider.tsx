@@ -13,6 +13,9 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
+/** A remount must not open the database file while the previous session still writes to it. */
+let previousClosing = Promise.resolve();
+
 /** Each session has its own query cache, so no result of one sign-in reaches the next. */
 export function SessionProvider({ token, stylist, children }: SessionProviderProps) {
   const device = useDevice();
@@ -22,7 +25,7 @@ export function SessionProvider({ token, stylist, children }: SessionProviderPro
 
   useEffect(() => {
     const queryClient = createQueryClient(showMutationError);
-    const opening = openAccountSession(device, token, stylist);
+    const opening = previousClosing.then(() => openAccountSession(device, token, stylist));
     opening.then(
       session => {
         session.subscribeToChanges(({ tables }) => void refreshQueries(queryClient, tables));
@@ -33,7 +36,7 @@ export function SessionProvider({ token, stylist, children }: SessionProviderPro
 
     return () => {
       queryClient.clear();
-      opening.then(session => session.close()).catch(console.warn);
+      previousClosing = opening.then(session => session.close()).catch(console.warn);
     };
   }, [device, token, stylist]);
 
