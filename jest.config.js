@@ -21,7 +21,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['<rootDir>/test/support/setUpLibraryMocks.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(${APP_PACKAGES_TO_TRANSFORM})/)`],
     },
   ],

@@ -4,13 +4,6 @@ import { i18n } from '../../core/i18n/i18n';
 import { DateTimePickerSheet } from '../DateTimePickerSheet';
 
 jest.mock('@react-native-community/datetimepicker', () => 'SystemPicker');
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
 
 const PROPS = {
   mode: 'date',

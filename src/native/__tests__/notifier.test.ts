@@ -4,7 +4,7 @@ import notifee, {
   AuthorizationStatus,
 } from '@notifee/react-native';
 import { createNotifier } from '../notifier';
-import { createMemoryStorage } from './createMemoryStorage';
+import { createMemoryStorage } from '../../../test/fakes/createMemoryStorage';
 import { setPlatform } from './setPlatform';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('./fakeNotifee'));

@@ -1,6 +1,6 @@
 import { setGenericPassword } from 'react-native-keychain';
 import { createSecureStorage } from '../secureStorage';
-import { createMemoryStorage } from './createMemoryStorage';
+import { createMemoryStorage } from '../../../test/fakes/createMemoryStorage';
 
 jest.mock('react-native-keychain', () => {
   const passwords = new Map();
