@@ -1,19 +1,8 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { expect } from '../e2e/support/fixtures';
 import { chooseOption, launchOnScreen } from '../e2e/support/moneyScreens';
 import { createAccount, pushRecord } from '../e2e/support/serverApi';
+import { saveExport, waitForPdfPreview } from './exports';
 import { test } from './fixtures';
-
-/** Chromium's PDF viewer reports no event when it has drawn a page. */
-const PDF_VIEWER_DELAY_MS = 3000;
-
-async function saveStatementPdf(phone, name: string): Promise<void> {
-  await phone.tap('Share PDF');
-  const { content } = await phone.readSharedFile();
-  const directory = path.join(__dirname, '../../screenshots', test.info().project.name);
-  await writeFile(path.join(directory, `money-${name}.pdf`), content);
-}
 
 test('money with salon data', async ({ phone, capture, themeId }) => {
   const account = await createAccount({ themeId, plan: 'pro', hasSalonData: true });
@@ -66,10 +55,9 @@ test('money with salon data', async ({ phone, capture, themeId }) => {
   await phone.getButton(/^April/).scrollIntoViewIfNeeded();
   await capture('statement-month');
   await phone.tap('Preview PDF');
-  await expect(phone.getButton('Share PDF')).toBeVisible();
-  await phone.page.waitForTimeout(PDF_VIEWER_DELAY_MS);
+  await waitForPdfPreview(phone);
   await capture('statement-preview');
-  await saveStatementPdf(phone, 'statement');
+  await saveExport(phone, 'Share PDF', 'statement.pdf');
 });
 
 test('money on a new free account', async ({ phone, capture, themeId }) => {
@@ -136,5 +124,5 @@ test('money with long content', async ({ phone, capture, themeId }) => {
   await capture('statement-empty');
   await phone.tap('Next year');
   await phone.tap('Preview PDF');
-  await saveStatementPdf(phone, 'statement-long');
+  await saveExport(phone, 'Share PDF', 'statement-long.pdf');
 });

@@ -1,45 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { expect } from '@playwright/test';
-import type { Phone } from '../e2e/support/Phone';
-import { pushPublishedPost, takePhoto } from '../e2e/support/posts';
-import {
-  createAccount,
-  getServerUrl,
-  listServerRecords,
-  pushRecord,
-} from '../e2e/support/serverApi';
+import sharp from 'sharp';
+import { chooseFromLibrary, pushPublishedPost, takePhoto } from '../e2e/support/posts';
+import { createAccount, listServerRecords, pushRecord } from '../e2e/support/serverApi';
+import { saveExport, waitForPdfPreview } from './exports';
 import { test } from './fixtures';
 
 const LAYOUTS = ['Side by side', 'Split', 'Stacked', 'Inset', 'Prints', 'Cover'];
 const FORMATS = ['Post 4:5', 'Square', 'Story'];
+const WORDMARK_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="360">
+  <text x="450" y="250" font-family="serif" font-size="230" text-anchor="middle" fill="#2f5d46">Juniper</text>
+</svg>`;
 const LONG_CAPTION =
   'A full color correction from box-dye black to a dimensional copper, with a root melt, face-framing pieces and a gloss, over two long appointments and a lot of tea';
 
-/** Presses a share button and saves the shared file under `screenshots/<project>/exports`. */
-async function saveExport(phone: Phone, buttonName: string | RegExp, fileName: string) {
-  const countFiles = async () => (await phone.getOutput()).sharedFiles.length;
-  const previousCount = await countFiles();
-  await phone.tap(buttonName);
-  await expect.poll(countFiles).toBe(previousCount + 1);
-  const directory = path.join(__dirname, '../../screenshots', test.info().project.name, 'exports');
-  await mkdir(directory, { recursive: true });
-  await writeFile(path.join(directory, fileName), (await phone.readSharedFile()).content);
-}
-
 test('filled portfolio', async ({ phone, capture, themeId }) => {
   const account = await createAccount({ plan: 'pro', hasSalonData: true, themeId });
-  await fetch(getServerUrl(`/@${account.stylist.handle}`));
   await phone.launch(account);
   await phone.openTab('Portfolio');
+  for (const caption of [/Honey balayage/, /Copper gloss/, /Caramel curls/, /Icy blonde/]) {
+    await expect(phone.getButton(caption).locator('img')).toHaveCount(2);
+  }
   await capture('grid');
   await phone.tap(/^Results:/);
   await capture('results');
   await phone.tap('Share your page');
   await phone.tap(/Edit your page/);
   await phone.tap('Add logo');
-  await phone.tap('Take photo');
+  await chooseFromLibrary(phone, await sharp(Buffer.from(WORDMARK_SVG)).png().toBuffer());
   await phone.getButton('Use photo').hover();
   await capture('logo-crop');
   await phone.tap('Use photo');
@@ -70,6 +58,7 @@ test('filled portfolio', async ({ phone, capture, themeId }) => {
   await phone.tap('Lookbook');
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
   await capture('lookbook-progress');
+  await waitForPdfPreview(phone);
   await saveExport(phone, 'Share PDF', 'lookbook.pdf');
   await capture('lookbook');
 });
@@ -118,19 +107,47 @@ test('photos on another phone', async ({ phone, capture, themeId }) => {
   await phone.launch(account);
   await phone.openTab('Portfolio');
   await capture('grid-placeholder');
-  await phone.tap(/Untitled look/);
+  await phone.tap(/Untitled post/);
   await capture('detail-placeholder');
   await phone.tap('Studio');
   await capture('studio-placeholder');
-  await phone.tap('Choose a look');
+  await phone.tap('Choose a post');
   await capture('studio-picker');
   await phone.page.getByRole('dialog').getByText(LONG_CAPTION).click();
   await capture('studio-after-only');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Lookbook');
+  await waitForPdfPreview(phone);
   await saveExport(phone, 'Share PDF', 'lookbook-after-only.pdf');
   await capture('lookbook-skipped');
+});
+
+test('offline without the photos', async ({ phone, capture, themeId }) => {
+  const account = await createAccount({ plan: 'pro', themeId });
+  await pushPublishedPost(account, { isPublic: false });
+  await pushPublishedPost(account, { caption: 'Copper refresh' });
+  await phone.launch(account);
+  await phone.changeSettings({ isOnline: false });
+  await phone.page.route('**/media/**', route => route.abort());
+  await phone.openTab('Portfolio');
+  await capture('grid-offline');
+  await phone.tap(/^Results:/);
+  await capture('results-offline');
+  await phone.tap('Back');
+  await phone.tap('Lookbook');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await capture('lookbook-offline');
+  await phone.tap('Back');
+  await phone.tap(/Copper gloss/);
+  await phone.tap('Studio');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await capture('studio-offline');
+  await phone.page.unroute('**/media/**');
+  await phone.changeSettings({ isOnline: true });
+  await phone.tap('Try again');
+  await expect(phone.getButton('Share image')).toBeEnabled();
+  await capture('studio-private');
 });
 
 test('lookbook of 200 posts', async ({ phone, themeId }) => {
@@ -142,7 +159,7 @@ test('lookbook of 200 posts', async ({ phone, themeId }) => {
   await phone.launch(account);
   await phone.openTab('Portfolio');
   await phone.tap('Lookbook');
-  await expect(phone.getButton('Share PDF')).toBeVisible({ timeout: 240_000 });
+  await waitForPdfPreview(phone);
   await saveExport(phone, 'Share PDF', 'lookbook-200-posts.pdf');
 });
 
@@ -158,7 +175,7 @@ test('empty Studio and Lookbook', async ({ phone, capture, themeId }) => {
   await capture('lookbook-locked');
   await phone.tap('Unlock with Pro');
   await phone.tap('Start Pro');
-  await expect(phone.getText('No public looks yet')).toBeVisible();
+  await expect(phone.getText('No public posts yet')).toBeVisible();
   await capture('lookbook-empty');
 });
 
