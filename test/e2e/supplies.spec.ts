@@ -71,6 +71,23 @@ test('the reorder list is shared as text', async ({ phone }) => {
     .toEqual(['Supply order for Juniper Hair\n\nPermanent 6N: 6 tubes']);
 });
 
+test('Mark received adds the quantity that was shared before a restart', async ({ phone }) => {
+  await launchWithColor(phone, 1);
+  await phone.tap(/Open your reorder list/);
+  await phone.tap('Increase Permanent 6N');
+  await phone.tap('Share list');
+  await expect.poll(async () => (await phone.getOutput()).sharedTexts).toHaveLength(1);
+  await phone.restart();
+  await phone.openTab('More');
+  await phone.tap(/^Supplies/);
+  await phone.tap(/Open your reorder list/);
+  await phone.tap('Mark received');
+  await phone.tap('Not now');
+  await phone.tap('Back');
+
+  await expect(phone.getButton('Quantity of Permanent 6N: 8 tubes')).toBeVisible();
+});
+
 test('Mark received adds the stock and logs the expense', async ({ phone }) => {
   const account = await launchWithColor(phone, 1);
   await phone.tap(/Open your reorder list/);

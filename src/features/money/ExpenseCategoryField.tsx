@@ -39,7 +39,12 @@ export function ExpenseCategoryField({ value, onChange }: ExpenseCategoryFieldPr
                 name={EXPENSE_CATEGORY_ICONS[category]}
                 color={isSelected ? 'onPrimary' : 'accentText'}
               />
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'text'}
+                isCentered
+                maxFontSizeMultiplier={1.6}
+              >
                 {t(`money.categories.${category}`)}
               </Text>
             </Touchable>

@@ -12,7 +12,9 @@ export function ProfitChange({ overview }: { overview: MoneyOverview }) {
   const { formatMoney } = useFormatters();
   const today = useToday();
   const { period, report, previousReport } = overview;
-  const isPreviousEmpty = previousReport.revenueCents === 0 && previousReport.costCents === 0;
+  // The first rent rate can start before the account did, so rent alone is no basis for comparison.
+  const isPreviousEmpty =
+    previousReport.paymentCount === 0 && previousReport.costCents === previousReport.chairRentCents;
   if (isPreviousEmpty || period.firstDate > today) return null;
 
   const changeCents = report.profitCents - previousReport.profitCents;

@@ -35,7 +35,13 @@ function PhotoPlaceholder({ isUploaded }: { isUploaded: boolean }) {
     >
       <Icon name={isUploaded ? 'cloud-off-outline' : 'cellphone-lock'} color="textMuted" />
       {hasRoomForText && (
-        <Text variant="caption" color="textMuted" isCentered numberOfLines={4}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          isCentered
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.4}
+        >
           {t(isUploaded ? 'portfolio.photo.needsConnection' : 'portfolio.photo.onAnotherPhone')}
         </Text>
       )}

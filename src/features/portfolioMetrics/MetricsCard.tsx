@@ -20,7 +20,7 @@ export function MetricsCard({ title, metrics, isHero }: MetricsCardProps) {
       <Text variant="overline" color={isHero ? 'heroAccent' : 'accentText'}>
         {title}
       </Text>
-      <Row align="flex-start">
+      <Row align="flex-start" style={styles.metrics}>
         {METRIC_NAMES.map(name => (
           <View
             key={name}
@@ -29,12 +29,7 @@ export function MetricsCard({ title, metrics, isHero }: MetricsCardProps) {
             aria-label={t(`portfolio.metrics.${name}`, { count: metrics[name] })}
             style={styles.metric}
           >
-            <Text
-              variant={isHero ? 'display' : 'title'}
-              color={isHero ? 'onHero' : 'text'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant={isHero ? 'display' : 'title'} color={isHero ? 'onHero' : 'text'}>
               {t('portfolio.metrics.value', { value: metrics[name] })}
             </Text>
             <Text variant="caption" color={isHero ? 'onHeroMuted' : 'textMuted'}>
@@ -47,4 +42,4 @@ export function MetricsCard({ title, metrics, isHero }: MetricsCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ metric: { flex: 1 } });
+const styles = StyleSheet.create({ metrics: { flexWrap: 'wrap' }, metric: { flexGrow: 1 } });

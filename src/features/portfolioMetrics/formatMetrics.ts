@@ -3,10 +3,11 @@ import type { Metrics } from './portfolioMetrics.repository';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-/** For example `214 views · 9 requests · 7 booked`. */
+/** For example `214 views · 9 requests · 7 booked`. A post can get requests without a view. */
 export function formatMetrics({ viewCount, requestCount, bookingCount }: Metrics): string {
+  const showsViews = viewCount > 0 || requestCount === 0;
   return [
-    i18n.t('portfolio.metrics.viewCount', { count: viewCount }),
+    ...(showsViews ? [i18n.t('portfolio.metrics.viewCount', { count: viewCount })] : []),
     i18n.t('portfolio.metrics.requestCount', { count: requestCount }),
     i18n.t('portfolio.metrics.bookingCount', { count: bookingCount }),
   ]

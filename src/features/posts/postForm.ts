@@ -1,4 +1,5 @@
 import { postSchema, type Post } from '@foilio/domain/entities/post';
+import type { Service } from '@foilio/domain/entities/scheduling';
 import { z } from 'zod';
 import { i18n } from '../../core/i18n/i18n';
 import { getPhotoFileId, getPostPhoto } from '../photos/photoReference';
@@ -31,15 +32,20 @@ export type PostFormValues = z.output<typeof postFormSchema>;
 
 export const NO_PHOTO = { photoId: null, url: null };
 
-export function getPostFormDefaults(post: Post | null, clientId: string | null): PostFormValues {
+export interface PostPrefill {
+  clientId?: string;
+  service?: Pick<Service, 'id' | 'name'>;
+}
+
+export function getPostFormDefaults(post: Post | null, prefill: PostPrefill): PostFormValues {
   return {
     before: post ? getPostPhoto(post, 'before') : NO_PHOTO,
     after: post ? getPostPhoto(post, 'after') : NO_PHOTO,
-    caption: post?.caption ?? '',
+    caption: post?.caption ?? prefill.service?.name ?? '',
     tags: post?.tags ?? [],
     tagText: '',
-    clientId: post ? post.clientId : clientId,
-    serviceId: post?.serviceId ?? null,
+    clientId: (post ?? prefill).clientId ?? null,
+    serviceId: post ? post.serviceId : (prefill.service?.id ?? null),
     isPublic: post?.isPublic ?? false,
   };
 }

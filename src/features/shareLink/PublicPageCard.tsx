@@ -11,6 +11,9 @@ import { Row } from '../../ui/layout/Stacks';
 import { formatMetrics } from '../portfolioMetrics/formatMetrics';
 import { usePortfolioMetrics } from '../portfolioMetrics/usePortfolioMetrics';
 
+/** The card shares its row with a button. Results shows the same figures at any text size. */
+const MAX_FONT_SCALE = 1.4;
+
 export function PublicPageCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,16 +28,22 @@ export function PublicPageCard() {
           onPress={() => navigation.navigate('PortfolioMetrics')}
           style={styles.summary}
         >
-          <Text variant="overline" color="heroAccent">
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="overline" color="heroAccent">
             {t('portfolio.publicPage')}
           </Text>
           <Row style={styles.handle}>
-            <Text variant="bodyStrong" color="onHero" numberOfLines={1} style={styles.handleText}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="bodyStrong"
+              color="onHero"
+              numberOfLines={1}
+              style={styles.handleText}
+            >
               {`/@${handle}`}
             </Text>
             <Icon name="chevron-right" size={18} color="onHeroMuted" />
           </Row>
-          <Text variant="caption" color="onHeroMuted">
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="onHeroMuted">
             {summary}
           </Text>
         </Touchable>

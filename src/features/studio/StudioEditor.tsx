@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../core/device/DeviceServices';
 import { useStylist } from '../../core/session/useStylist';
+import { Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
 import { Text } from '../../ui/components/Text';
@@ -94,6 +95,9 @@ export function StudioEditor({ post, onSelectPost }: StudioEditorProps) {
       header={<Header title={t('portfolio.studio.title')} action={pickerButton} />}
       footer={footer}
     >
+      {!post.isPublic && (
+        <Banner tone="neutral" icon="lock-outline" message={t('portfolio.studio.privatePost')} />
+      )}
       <View style={[styles.previewArea, { minHeight: bounds.height }]}>
         {cardFiles.data ? (
           <PendingImageContext value={changePendingCount}>

@@ -11,8 +11,6 @@ import { Column, Row } from '../../ui/layout/Stacks';
 import type { SupplyFormOutput, SupplyFormValues } from './supplyForms';
 import { COMMON_UNITS, formatUnit } from './supplyText';
 
-const STOCK_FIELDS = ['quantity', 'lowThreshold', 'reorderQty'] as const;
-
 interface SupplyFieldsProps {
   control: Control<SupplyFormValues, unknown, SupplyFormOutput>;
   isNew: boolean;
@@ -21,6 +19,20 @@ interface SupplyFieldsProps {
 export function SupplyFields({ control, isNew }: SupplyFieldsProps) {
   const { t } = useTranslation();
   const { field: unitField } = useController({ control, name: 'unit' });
+
+  const renderQuantityField = (name: 'quantity' | 'lowThreshold' | 'reorderQty') => (
+    <FormTextField
+      control={control}
+      name={name}
+      label={t(`money.supplies.form.${name}`)}
+      placeholder="0"
+      inputMode="decimal"
+      returnKeyType={name === 'reorderQty' ? 'done' : 'next'}
+      selectTextOnFocus
+      isFlexible
+    />
+  );
+
   return (
     <>
       <FormTextField
@@ -69,35 +81,20 @@ export function SupplyFields({ control, isNew }: SupplyFieldsProps) {
           />
         )}
       />
-      <Card>
-        <Row align="flex-start" gap="xs">
-          {STOCK_FIELDS.map(name => (
-            <FormTextField
-              key={name}
-              control={control}
-              name={name}
-              label={t(`money.supplies.form.${name}`)}
-              placeholder="0"
-              inputMode="decimal"
-              returnKeyType="next"
-              selectTextOnFocus
-              isFlexible
-            />
-          ))}
-        </Row>
-        <Text variant="caption" color="textMuted">
-          {t('money.supplies.form.stockHint')}
-        </Text>
-      </Card>
       <Column gap="xs">
-        <FormTextField
-          control={control}
-          name="unit"
-          label={t('money.supplies.form.unit')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          selectTextOnFocus
-        />
+        <Row align="flex-start">
+          {renderQuantityField('quantity')}
+          <FormTextField
+            control={control}
+            name="unit"
+            label={t('money.supplies.form.unit')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="next"
+            selectTextOnFocus
+            isFlexible
+          />
+        </Row>
         <ChipRow isScrollable>
           {COMMON_UNITS.map(unit => (
             <Chip
@@ -109,6 +106,15 @@ export function SupplyFields({ control, isNew }: SupplyFieldsProps) {
           ))}
         </ChipRow>
       </Column>
+      <Card>
+        <Row align="flex-start">
+          {renderQuantityField('lowThreshold')}
+          {renderQuantityField('reorderQty')}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t('money.supplies.form.stockHint')}
+        </Text>
+      </Card>
     </>
   );
 }

@@ -37,11 +37,12 @@ export function saveSharedOrder(
 
 /** Adds the stock. Of the shared order, only the lines that are still to arrive remain. */
 export async function receiveOrder(writer: RecordWriter, lines: OrderLine[]): Promise<void> {
+  for (const { supply, quantity } of lines) await stepStock(writer, supply.id, quantity);
+
+  const receivedIds = new Set(lines.map(({ supply }) => supply.id));
   const sharedOrder = (await readLocalValue<OrderQuantities>(writer, SHARED_ORDER_KEY)) ?? {};
-  for (const { supply, quantity } of lines) {
-    await stepStock(writer, supply.id, quantity);
-    delete sharedOrder[supply.id];
-  }
-  const outstandingEntries = Object.entries(sharedOrder).filter(([, quantity]) => quantity);
+  const outstandingEntries = Object.entries(sharedOrder).filter(
+    ([supplyId, quantity]) => quantity && !receivedIds.has(supplyId),
+  );
   await writer.setLocalValue(SHARED_ORDER_KEY, Object.fromEntries(outstandingEntries));
 }

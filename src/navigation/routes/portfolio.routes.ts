@@ -1,6 +1,7 @@
 export type PortfolioRoutes = {
   PostDetail: { postId: string };
-  PostEdit: { postId?: string; clientId?: string } | undefined;
+  /** `clientId` and `serviceName` prefill a new post. */
+  PostEdit: { postId?: string; clientId?: string; serviceName?: string } | undefined;
   PortfolioMetrics: undefined;
   ShareLink: undefined;
   Studio: { postId?: string } | undefined;

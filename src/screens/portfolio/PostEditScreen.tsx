@@ -12,6 +12,7 @@ import {
   postFormSchema,
   toPostDraft,
   type PostFormValues,
+  type PostPrefill,
 } from '../../features/posts/postForm';
 import { createPost, updatePost, type PostDraft } from '../../features/posts/posts.repository';
 import { PublicSwitch } from '../../features/posts/PublicSwitch';
@@ -28,12 +29,12 @@ import { showToast } from '../../ui/overlays/toast';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-function PostForm({ baseline, clientId }: { baseline: Post | null; clientId: string | null }) {
+function PostForm({ baseline, prefill }: { baseline: Post | null; prefill: PostPrefill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices() ?? [];
   const knownTags = usePostTags() ?? [];
-  const form = useZodForm(postFormSchema, getPostFormDefaults(baseline, clientId));
+  const form = useZodForm(postFormSchema, getPostFormDefaults(baseline, prefill));
   const { control, formState, setValue } = form;
   const values = form.watch();
   const leaveForm = useDiscardGuard(formState.isDirty);
@@ -106,8 +107,12 @@ function PostForm({ baseline, clientId }: { baseline: Post | null; clientId: str
 }
 
 export function PostEditScreen({ route }: ScreenProps<'PostEdit'>) {
-  const { postId, clientId = null } = route.params ?? {};
+  const { postId, clientId, serviceName } = route.params ?? {};
   const post = useBaseline(useRecord('post', postId));
-  if (postId && !post) return <RecordFallbackScreen isLoading={post === undefined} />;
-  return <PostForm baseline={post ?? null} clientId={clientId} />;
+  const services = useServices();
+  if (!services || (postId && !post)) {
+    return <RecordFallbackScreen isLoading={!services || post === undefined} />;
+  }
+  const service = services.find(({ name }) => name === serviceName);
+  return <PostForm baseline={post ?? null} prefill={{ clientId, service }} />;
 }

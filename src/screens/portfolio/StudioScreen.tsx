@@ -14,7 +14,8 @@ export function StudioScreen({ navigation, route }: ScreenProps<'Studio'>) {
   const { items: listedPosts } = usePosts();
   const [pickedPostId, setPickedPostId] = useState<string>();
   const linkedPost = useRecord('post', route.params?.postId);
-  const defaultPost = linkedPost === null ? listedPosts?.[0] : linkedPost;
+  const latestPost = listedPosts?.find(({ isPublic }) => isPublic) ?? listedPosts?.[0];
+  const defaultPost = linkedPost === null ? latestPost : linkedPost;
   const post = listedPosts?.find(({ id }) => id === pickedPostId) ?? defaultPost;
 
   if (post) return <StudioEditor post={post} onSelectPost={setPickedPostId} />;

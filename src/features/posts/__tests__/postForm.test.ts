@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getPostFormDefaults, postFormSchema, toPostDraft } from '../postForm';
 
-const EMPTY_VALUES = getPostFormDefaults(null, null);
+const EMPTY_VALUES = getPostFormDefaults(null, {});
 const VALID_VALUES = { ...EMPTY_VALUES, after: { photoId: randomUUID(), url: null } };
 
 function listInvalidFields(values) {
@@ -10,6 +10,14 @@ function listInvalidFields(values) {
 
 test('a new post is private', () => {
   expect(EMPTY_VALUES.isPublic).toBe(false);
+});
+
+test('a new post takes its service and caption from the prefilled service', () => {
+  const service = { id: randomUUID(), name: 'Gloss' };
+  expect(getPostFormDefaults(null, { service })).toMatchObject({
+    serviceId: service.id,
+    caption: 'Gloss',
+  });
 });
 
 test('requires only the after photo', () => {
