@@ -2,7 +2,7 @@ import type { SqlValue } from '../device/storage.types';
 import type { SqlExecutor } from './Database';
 
 // Each statement is one call into native code. SQLite allows 32,766 parameters in a statement.
-const ROWS_PER_STATEMENT = 500;
+export const ROWS_PER_STATEMENT = 500;
 
 /** `rows` hold their values in the order of `columns`. */
 export async function insertRows(

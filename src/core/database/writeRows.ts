@@ -1,11 +1,11 @@
 import type { EntityName, Payload } from '@foilio/domain/entities/entities';
 import type { SqlExecutor } from './Database';
-import { insertRows } from './insertRows';
+import { insertRows, ROWS_PER_STATEMENT } from './insertRows';
 import { encodeColumn, listStoredColumns } from './rowCodec';
 
 // These functions enqueue no ops. Features write through RecordWriter.
 
-export function upsertRows(
+export async function upsertRows(
   transaction: SqlExecutor,
   entity: EntityName,
   records: Payload[],
@@ -14,14 +14,14 @@ export function upsertRows(
   const assignments = columns
     .filter(column => column !== 'id')
     .map(column => `"${column}" = excluded."${column}"`);
-  const rows = records.map(record => columns.map(column => encodeColumn(record, column)));
-  return insertRows(
-    transaction,
-    entity,
-    columns,
-    rows,
-    `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
-  );
+  const conflictClause = `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`;
+  // Encoding a whole synced page at once would block the JavaScript thread for more than a frame.
+  for (let index = 0; index < records.length; index += ROWS_PER_STATEMENT) {
+    const rows = records
+      .slice(index, index + ROWS_PER_STATEMENT)
+      .map(record => columns.map(column => encodeColumn(record, column)));
+    await insertRows(transaction, entity, columns, rows, conflictClause);
+  }
 }
 
 /** Leaves a tombstone for each id, so that a derived id is not used again. */
