@@ -134,6 +134,7 @@ test('long content and conflicts', async ({ phone, capture, themeId }) => {
   const client = { name: LONG_NAME, phone: '+17735550142', allergyTags: ['PPD', 'latex'] };
   await pushBooking(account, client, '2027-04-13T15:00:00Z', LONG_SERVICE);
   await pushBooking(account, { name: 'Theo Park' }, '2027-04-13T15:30:00Z');
+  await pushBooking(account, { name: 'Noor Haddad' }, '2027-04-12T15:00:00Z');
   await pushBooking(account, { name: 'Ruth Okafor' }, '2027-04-14T15:00:00Z');
   await submitRequest(account, { preferredStart: '2027-04-14T15:00:00Z' });
   await submitRequest(account, {

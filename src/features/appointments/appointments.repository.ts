@@ -12,6 +12,9 @@ import {
   type ClientSummary,
 } from '../clients/clientSummary';
 
+const OVERDUE_WINDOW_DAYS = 14;
+const MAX_OVERDUE_COUNT = 5;
+
 /** `client` is null until the client's record has synced to this device. */
 export type AppointmentWithClient = Appointment & { client: ClientSummary | null };
 export type OverlappingPair = [AppointmentWithClient, AppointmentWithClient];
@@ -51,6 +54,26 @@ export async function listAppointmentsInRange(
   const { sql, parameters } = createRangeFilter(range);
   const clauses = `WHERE ${sql} ORDER BY start, id`;
   return attachClients(database, await listRecords(database, 'appointment', clauses, parameters));
+}
+
+/** Returns the latest appointments that ended in the two weeks to `todayStart` and are still booked. */
+export async function listOverdueCheckouts(
+  database: SqlExecutor,
+  todayStart: Instant,
+): Promise<AppointmentWithClient[]> {
+  const appointments = await listRecords(
+    database,
+    'appointment',
+    `WHERE start >= ? AND start < ? AND status = 'booked' AND ${getEndSql('appointment')} <= ?
+     ORDER BY start DESC LIMIT ?`,
+    [
+      addMinutes(todayStart, -OVERDUE_WINDOW_DAYS * 24 * 60),
+      todayStart,
+      todayStart,
+      MAX_OVERDUE_COUNT,
+    ],
+  );
+  return attachClients(database, appointments);
 }
 
 /** Returns the conflicts between booked appointments from `now` to the booking horizon. */

@@ -43,7 +43,7 @@ export const STARTER_SERVICES: Record<(typeof STARTER_GROUPS)[number], StarterSe
   ],
 };
 
-export function getStarterName({ key }: StarterService): string {
+function getStarterName({ key }: StarterService): string {
   return i18n.t(`today.services.starter.names.${key}`);
 }
 

@@ -5,15 +5,15 @@ import {
 } from '@foilio/domain/scheduling/agenda';
 import { getFirstName } from '@foilio/domain/text';
 import { addDays, type LocalDate } from '@foilio/domain/time/localDate';
+import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../../core/session/useNow';
+import { useStylist } from '../../core/session/useStylist';
 import { Badge } from '../../ui/components/Badge';
-import { IconButton } from '../../ui/components/IconButton';
 import { IconCircle } from '../../ui/components/IconCircle';
 import { ListRow } from '../../ui/components/ListRow';
 import { Section } from '../../ui/components/Section';
-import { Column, Row } from '../../ui/layout/Stacks';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import type { AppointmentWithClient } from '../appointments/appointments.repository';
 import { getClientName } from '../appointments/getClientName';
@@ -40,29 +40,6 @@ function AppointmentList({ appointments }: AppointmentListProps) {
       hasDivider={index < appointments.length - 1}
     />
   ));
-}
-
-export function AwaitingCheckoutSection({ appointments }: AppointmentListProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  if (appointments.length === 0) return null;
-  return (
-    <Section title={t('today.agenda.awaitingCheckout')}>
-      {appointments.map(appointment => (
-        <Row key={appointment.id}>
-          <Column isFlexible>
-            <AppointmentRow appointment={appointment} hasDivider={false} />
-          </Column>
-          <IconButton
-            icon="check"
-            label={t('today.agenda.checkOutLabel', { name: getClientName(appointment) })}
-            variant="primary"
-            onPress={() => navigation.navigate('VisitLog', { appointmentId: appointment.id })}
-          />
-        </Row>
-      ))}
-    </Section>
-  );
 }
 
 interface RemainingSectionProps {
@@ -113,8 +90,9 @@ export function TomorrowSection() {
   const navigation = useNavigation();
   const date = addDays(useToday(), 1);
   const calendarAction = useCalendarAction(date);
+  const { timeZone } = useStylist();
   const appointments = useAppointmentsOn({ firstDate: date, lastDate: date })?.filter(
-    ({ status }) => status === 'booked',
+    ({ status, start }) => status === 'booked' && toLocalDate(start, timeZone) === date,
   );
   if (!appointments) return null;
   return (

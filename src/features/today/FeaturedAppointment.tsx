@@ -1,7 +1,8 @@
 import { formatDuration } from '@foilio/domain/formatters';
 import { getAppointmentPhase } from '@foilio/domain/scheduling/agenda';
+import { getAppointmentRange } from '@foilio/domain/scheduling/conflicts';
 import { getInitials } from '@foilio/domain/text';
-import { addMinutes, countMinutesBetween } from '@foilio/domain/time/instant';
+import { countMinutesBetween } from '@foilio/domain/time/instant';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import type { AppointmentWithClient } from '../appointments/appointments.reposit
 import { getClientName } from '../appointments/getClientName';
 import { AllergyBadge } from '../clients/AllergyBadge';
 import { PostPhoto } from '../photos/PostPhoto';
+import { FeaturedReminders } from './FeaturedReminders';
 import { LastFormulaButton } from './LastFormulaButton';
 
 interface FeaturedAppointmentProps {
@@ -25,18 +27,14 @@ interface FeaturedAppointmentProps {
 function PhaseLabel({ appointment }: FeaturedAppointmentProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { start, durationMin, processingOffsetMin, processingDurationMin } = appointment;
+  const { start, end } = getAppointmentRange(appointment);
   const phase = getAppointmentPhase(appointment, now);
-  const phaseEndOffsetMin = {
-    upcoming: 0,
-    processing: (processingOffsetMin ?? 0) + (processingDurationMin ?? 0),
-    inProgress: durationMin,
-    ended: durationMin,
-  }[phase];
-  const remainingMin = Math.ceil(countMinutesBetween(now, addMinutes(start, phaseEndOffsetMin)));
+  // A countdown of the booked gap would be mistaken for the formula's timer, which can end sooner.
+  const labelKey = phase === 'processing' ? 'inProgress' : phase;
+  const remainingMin = Math.ceil(countMinutesBetween(now, phase === 'upcoming' ? start : end));
   return (
     <Text variant="overline" color="heroAccent">
-      {t(`today.hero.phases.${phase}`, { duration: formatDuration(remainingMin) })}
+      {t(`today.hero.phases.${labelKey}`, { duration: formatDuration(remainingMin) })}
     </Text>
   );
 }
@@ -92,6 +90,7 @@ export function FeaturedAppointment({ appointment }: FeaturedAppointmentProps) {
           </Text>
         </View>
       </Touchable>
+      <FeaturedReminders clientId={clientId} />
       <Row align="stretch" style={styles.actions}>
         <LastFormulaButton clientId={clientId} style={styles.action} />
         <Button

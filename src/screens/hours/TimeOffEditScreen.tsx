@@ -20,14 +20,12 @@ import { useStylist } from '../../core/session/useStylist';
 import { AffectedAppointments } from '../../features/hours/AffectedAppointments';
 import { saveTimeOff } from '../../features/hours/hours.repository';
 import { TimeOffSpanFields } from '../../features/hours/TimeOffSpanFields';
+import { RecordFormScreen } from '../../features/recordForms/RecordFormScreen';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Button } from '../../ui/components/Button';
-import { DeleteButton } from '../../ui/components/DeleteButton';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
-import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
-import { Screen } from '../../ui/layout/Screen';
+import { showToast } from '../../ui/overlays/toast';
 
 const formSchema = z.object({ title: shortTextSchema.trim(), span: z.custom<TimeOffSpan>() });
 
@@ -44,43 +42,28 @@ function TimeOffForm({ baseline, date }: { baseline: TimeOff | null; date: Local
   const saveMutation = useWriteMutation((writer, input: EntityInput<'timeOff'>) =>
     saveTimeOff(writer, input, baseline),
   );
-  const deleteMutation = useWriteMutation((writer, id: string) => writer.delete('timeOff', id));
 
   const submitForm = handleSubmit(({ title }) => {
     if (range) saveMutation.mutate({ title, ...range }, { onSuccess: () => leaveForm() });
+    else showToast(t(`today.timeOff.errors.${error}`), 'error');
   });
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t(baseline ? 'today.timeOff.editTitle' : 'today.timeOff.newTitle')}
-          backIcon="close"
-          action={
-            baseline && (
-              <DeleteButton
-                label={t('today.timeOff.delete')}
-                title={
-                  baseline.title
-                    ? t('today.timeOff.deleteNamedTitle', { title: baseline.title })
-                    : t('today.timeOff.deleteTitle')
-                }
-                message={t('today.timeOff.deleteMessage')}
-                onConfirm={() =>
-                  deleteMutation.mutate(baseline.id, { onSuccess: () => leaveForm() })
-                }
-              />
-            )
-          }
-        />
-      }
-      footer={
-        <Button
-          label={t('today.timeOff.save')}
-          isDisabled={!range}
-          isLoading={saveMutation.isPending}
-          onPress={submitForm}
-        />
+    <RecordFormScreen
+      title={t(baseline ? 'today.timeOff.editTitle' : 'today.timeOff.newTitle')}
+      saveLabel={t('today.timeOff.save')}
+      isSaving={saveMutation.isPending || saveMutation.isSuccess}
+      onSave={submitForm}
+      deletion={
+        baseline && {
+          label: t('today.timeOff.delete'),
+          confirmationTitle: baseline.title
+            ? t('today.timeOff.deleteNamedTitle', { title: baseline.title })
+            : t('today.timeOff.deleteTitle'),
+          confirmationMessage: t('today.timeOff.deleteMessage'),
+          write: writer => writer.delete('timeOff', baseline.id),
+          onDeleted: leaveForm,
+        }
       }
     >
       <TimeOffSpanFields span={spanField.value} error={error} onChange={spanField.onChange} />
@@ -93,7 +76,7 @@ function TimeOffForm({ baseline, date }: { baseline: TimeOff | null; date: Local
         returnKeyType="done"
       />
       {range && <AffectedAppointments range={range} />}
-    </Screen>
+    </RecordFormScreen>
   );
 }
 

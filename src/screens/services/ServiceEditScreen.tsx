@@ -8,6 +8,7 @@ import { useBaseline } from '../../core/forms/useBaseline';
 import { useRecord } from '../../core/query/useLocalQuery';
 import { useWriteMutation } from '../../core/query/useWriteMutation';
 import { AmountField } from '../../features/money/AmountField';
+import { RecordFormScreen } from '../../features/recordForms/RecordFormScreen';
 import {
   createServiceFormSchema,
   getServiceFormValues,
@@ -17,16 +18,12 @@ import { saveService } from '../../features/services/services.repository';
 import { findSuggestedGap } from '../../features/services/starterServices';
 import { TimingFields } from '../../features/services/TimingFields';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
-import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
-import { DeleteButton } from '../../ui/components/DeleteButton';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { StepperField } from '../../ui/forms/StepperField';
 import { SwitchRow } from '../../ui/forms/SwitchRow';
 import { useDiscardGuard } from '../../ui/forms/useDiscardGuard';
-import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
-import { Screen } from '../../ui/layout/Screen';
 
 function ServiceForm({ baseline }: { baseline: Service | null }) {
   const { t } = useTranslation();
@@ -40,36 +37,21 @@ function ServiceForm({ baseline }: { baseline: Service | null }) {
   const saveMutation = useWriteMutation((writer, input: EntityInput<'service'>) =>
     saveService(writer, input, baseline),
   );
-  const deleteMutation = useWriteMutation((writer, id: string) => writer.delete('service', id));
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t(baseline ? 'today.services.form.editTitle' : 'today.services.form.newTitle')}
-          backIcon="close"
-          action={
-            baseline && (
-              <DeleteButton
-                label={t('today.services.form.delete')}
-                title={t('today.services.form.deleteTitle', { name: baseline.name })}
-                message={t('today.services.form.deleteMessage')}
-                onConfirm={() =>
-                  deleteMutation.mutate(baseline.id, { onSuccess: () => leaveForm() })
-                }
-              />
-            )
-          }
-        />
-      }
-      footer={
-        <Button
-          label={t('today.services.form.save')}
-          isLoading={saveMutation.isPending}
-          onPress={handleSubmit(input =>
-            saveMutation.mutate(input, { onSuccess: () => leaveForm() }),
-          )}
-        />
+    <RecordFormScreen
+      title={t(baseline ? 'today.services.form.editTitle' : 'today.services.form.newTitle')}
+      saveLabel={t('today.services.form.save')}
+      isSaving={saveMutation.isPending || saveMutation.isSuccess}
+      onSave={handleSubmit(input => saveMutation.mutate(input, { onSuccess: () => leaveForm() }))}
+      deletion={
+        baseline && {
+          label: t('today.services.form.delete'),
+          confirmationTitle: t('today.services.form.deleteTitle', { name: baseline.name }),
+          confirmationMessage: t('today.services.form.deleteMessage'),
+          write: writer => writer.delete('service', baseline.id),
+          onDeleted: leaveForm,
+        }
       }
     >
       <FormTextField
@@ -131,7 +113,7 @@ function ServiceForm({ baseline }: { baseline: Service | null }) {
           )}
         />
       </Card>
-    </Screen>
+    </RecordFormScreen>
   );
 }
 

@@ -13,11 +13,11 @@ import { RemindersCard } from '../../features/reminders/RemindersCard';
 import { OfflineBanner } from '../../features/sync/OfflineBanner';
 import { useHasSynced } from '../../features/sync/useHasSynced';
 import {
-  AwaitingCheckoutSection,
   ClosedSection,
   RemainingSection,
   TomorrowSection,
 } from '../../features/today/AgendaSections';
+import { AwaitingCheckoutSection } from '../../features/today/AwaitingCheckoutSection';
 import { CountTiles } from '../../features/today/CountTiles';
 import {
   BirthdaySection,
@@ -73,7 +73,7 @@ export function TodayScreen() {
             />
           )}
           <RevenueCard />
-          <AwaitingCheckoutSection appointments={agenda.awaitingCheckout} />
+          <AwaitingCheckoutSection endedToday={agenda.awaitingCheckout} />
           {agenda.remaining.length > 0 && (
             <RemainingSection
               agenda={agenda}
@@ -82,7 +82,6 @@ export function TodayScreen() {
           )}
           <WalkInSection />
           <SetupChecklist />
-          {isLoaded && hasSynced && agenda.remaining.length === 0 && <TomorrowSection />}
           <RemindersCard />
           {birthdayClients.length > 0 && (
             <View ref={birthdaySection} collapsable={false}>
@@ -90,6 +89,7 @@ export function TodayScreen() {
             </View>
           )}
           <PendingRequestSection requests={pendingRequests?.earliest ?? []} />
+          {isLoaded && hasSynced && agenda.remaining.length === 0 && <TomorrowSection />}
           <RebookDueSection />
           <ClosedSection appointments={agenda.closed} />
         </Column>

@@ -104,7 +104,6 @@ export const appointments = {
     timeOff: 'Time off',
     allDay: 'All day',
     overlap: 'Double-booked',
-    allergy: 'Has an allergy',
     inactiveTitle: 'Cancelled and no-shows',
     inactiveCount: '{{count}} cancelled or no-show',
     emptyHint: 'Nothing booked. Tap a time to book it.',

@@ -25,7 +25,6 @@ export const today = {
     phases: {
       upcoming: 'Next · in {{duration}}',
       inProgress: 'Now · {{duration}} left',
-      processing: 'Processing · {{duration}} left',
       ended: 'Ready to check out',
     },
     lastFormula: 'Last formula',

@@ -7,7 +7,7 @@ import { useFormatters, useStylist } from '../../../core/session/useStylist';
 import { Touchable } from '../../../ui/components/Touchable';
 import type { AppointmentWithClient } from '../../appointments/appointments.repository';
 import { getClientName } from '../../appointments/getClientName';
-import { hasAllergy } from '../../clients/allergies';
+import { describeAllergies } from '../../clients/allergies';
 import { AppointmentBlockContent } from './AppointmentBlockContent';
 import type { PositionedEntry } from './dayLayout';
 import { DragPreview } from './DragPreview';
@@ -63,7 +63,7 @@ export function AppointmentBlock({
     appointment.service,
     isWeek && formatDate(appointment.start),
     formatTimeRange(appointment.start, appointment.durationMin),
-    client && hasAllergy(client) && t('appointments.calendar.allergy'),
+    client && describeAllergies(client),
     hasOverlap && t('appointments.calendar.overlap'),
     status === 'completed' && t('appointments.status.completed'),
   ];
