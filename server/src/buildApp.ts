@@ -15,6 +15,7 @@ import { handleError } from './http/handleError';
 import { registerOpenApi } from './http/openApi';
 import { registerMediaDownloadRoutes } from './media/download.routes';
 import { registerMediaUploadRoutes } from './media/upload.routes';
+import { handlePageError } from './public/http/errorHandlers';
 import { registerPublicRoutes } from './public/public.routes';
 import { registerSyncRoutes } from './sync/sync.routes';
 
@@ -23,9 +24,11 @@ export function buildApp(
   options: FastifyServerOptions = {},
 ): App {
   const app = Fastify({
-    frameworkErrors: handleError,
+    frameworkErrors: handlePageError,
     ...options,
   }).withTypeProvider<ZodTypeProvider>();
+  // Many clients send a JSON content type with every request, also without a body.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -3,13 +3,21 @@ import axe from 'axe-core';
 import { createPublicAccount, type PublicAccount } from '../support/publicAccount';
 import {
   fillScheduledForm,
+  getSharedSalon,
   openPublicPageState,
   PUBLIC_PAGE_STATES,
   sendForm,
+  sendFormOfHiddenService,
 } from '../support/publicPageStates';
 import { startTestServer, type TestServer } from '../support/testServer';
 
-const THEME_ID_BY_NAME = { light: 1, dark: 13 };
+const LIGHT_THEME_ID = 1;
+const DARK_THEME_ID = 13;
+/** Each page is audited in both layouts and both kinds of theme. */
+const AUDITS = [
+  { themeName: 'light', themeId: LIGHT_THEME_ID, viewport: { width: 320, height: 568 } },
+  { themeName: 'dark', themeId: DARK_THEME_ID, viewport: { width: 1440, height: 900 } },
+];
 
 let server: TestServer;
 
@@ -18,24 +26,27 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => server.close());
 
-async function listAxeViolations(page: Page): Promise<string[]> {
+/** axe does not check reflow, so horizontal overflow is added to its violations. */
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  const overflowPx = await page.evaluate(() => document.documentElement.scrollWidth - innerWidth);
+  return [
+    ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+    ...(overflowPx > 0 ? [`reflow: the page overflows by ${overflowPx} px`] : []),
+  ];
 }
 
-for (const state of PUBLIC_PAGE_STATES) {
-  for (const [themeName, themeId] of Object.entries(THEME_ID_BY_NAME)) {
-    test(`${state.name} has no axe violation in a ${themeName} theme`, async ({ page }) => {
-      await openPublicPageState(page, server, state, themeId);
-      expect(await listAxeViolations(page)).toEqual([]);
-    });
-  }
+for (const { themeName, themeId, viewport } of AUDITS) {
+  test.describe(`in a ${themeName} theme at a width of ${viewport.width}`, () => {
+    test.use({ viewport });
 
-  test(`${state.name} fits a width of 320`, async ({ page }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    await openPublicPageState(page, server, state, THEME_ID_BY_NAME.light);
-    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+    for (const state of PUBLIC_PAGE_STATES) {
+      test(`${state.name} has no accessibility violation`, async ({ page }) => {
+        await openPublicPageState(page, server, state, themeId);
+        expect(await listAccessibilityViolations(page)).toEqual([]);
+      });
+    }
   });
 }
 
@@ -43,7 +54,7 @@ test.describe('the portfolio page', () => {
   let account: PublicAccount;
 
   test.beforeEach(async () => {
-    account = await createPublicAccount(server, { hasSalonData: true });
+    account = await getSharedSalon(server, LIGHT_THEME_ID);
   });
 
   test('moves the slider with the keyboard', async ({ page }) => {
@@ -151,6 +162,18 @@ test.describe('booking without JavaScript', () => {
     await expect(page.getByLabel('Message')).toHaveValue('First line\nSecond line');
     await expect(page.getByRole('radio', { name: 'Thu 22 Apr' })).toBeChecked();
     await expect(page.getByRole('radio', { name: '12:00 PM' })).toBeChecked();
+  });
+
+  test('keeps what was entered when a hidden service is replaced', async ({ page }) => {
+    await sendFormOfHiddenService(page, account);
+    await page.getByRole('radio', { name: /^Cut/ }).check();
+    await page.getByRole('button', { name: 'See open times' }).click();
+    await page.getByRole('radio', { name: '1:00 PM' }).check();
+    await sendForm(page);
+
+    expect(await account.listRecords('bookingRequest')).toMatchObject([
+      { payload: { service: 'Cut', name: 'Lily Vega', phone: '+13125550142' } },
+    ]);
   });
 
   test('downloads the calendar file of an accepted request', async ({ page }) => {

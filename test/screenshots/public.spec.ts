@@ -1,6 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { createPublicAccount } from '../support/publicAccount';
-import { openPublicPageState, PUBLIC_PAGE_STATES } from '../support/publicPageStates';
+import {
+  getSharedSalon,
+  openPublicPageState,
+  PUBLIC_PAGE_STATES,
+} from '../support/publicPageStates';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { test } from './fixtures';
 
@@ -37,7 +41,7 @@ test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 
   test('portfolio', async ({ page, themeId, capture }) => {
-    await page.goto((await createPublicAccount(server, { themeId, hasSalonData: true })).pageUrl);
+    await page.goto((await getSharedSalon(server, themeId)).pageUrl);
     await capture('portfolio-without-javascript');
   });
 });

@@ -7,6 +7,7 @@ export interface PublicPageState {
   name: string;
   /** A heading or message that only this state shows. */
   expectedText: string;
+  /** The account is shared, so `open` must not change it. */
   hasSalonData?: boolean;
   open(page: Page, account: PublicAccount, server: TestServer): Promise<unknown>;
 }
@@ -31,6 +32,21 @@ export async function fillScheduledForm(page: Page): Promise<void> {
   await page.getByRole('radio', { name: /[AP]M/ }).first().check();
   await page.getByLabel('Your name').fill('Lily Vega');
   await page.getByLabel('Mobile number').fill('(312) 555-0142');
+}
+
+/** Sends the form of a service that the stylist hid after the form was opened. */
+export async function sendFormOfHiddenService(page: Page, account: PublicAccount): Promise<void> {
+  const serviceId = await account.createSchedule();
+  await account.createRecord('service', {
+    name: 'Root touch-up',
+    durationMin: 90,
+    priceCents: 9500,
+  });
+  await account.createRecord('service', { name: 'Cut', durationMin: 45, priceCents: 7000 });
+  await page.goto(`${account.pageUrl}/book?serviceId=${serviceId}`);
+  await fillScheduledForm(page);
+  await account.updateRecord('service', serviceId, { isPublic: false });
+  await sendForm(page);
 }
 
 async function addLongContent(account: PublicAccount): Promise<string> {
@@ -134,6 +150,11 @@ const BOOKING_STATES: PublicPageState[] = [
     },
   },
   {
+    name: 'booking-hidden-service',
+    expectedText: 'no longer listed',
+    open: sendFormOfHiddenService,
+  },
+  {
     name: 'booking-unscheduled',
     expectedText: 'Preferred date and time',
     open: (page, account) => followLinks(page, account, 'Request booking'),
@@ -220,12 +241,26 @@ export const PUBLIC_PAGE_STATES = [
   ...ERROR_STATES,
 ];
 
+const salonByKey = new Map<string, PublicAccount>();
+
+/** Seeding is slow, so tests that only read a salon share one. */
+export async function getSharedSalon(server: TestServer, themeId: number): Promise<PublicAccount> {
+  const key = `${server.databaseUrl} ${themeId}`;
+  const salon =
+    salonByKey.get(key) ?? (await createPublicAccount(server, { themeId, hasSalonData: true }));
+  salonByKey.set(key, salon);
+  return salon;
+}
+
 export async function openPublicPageState(
   page: Page,
   server: TestServer,
   { hasSalonData, open, expectedText }: PublicPageState,
   themeId: number,
 ): Promise<void> {
-  await open(page, await createPublicAccount(server, { themeId, hasSalonData }), server);
+  const account = hasSalonData
+    ? await getSharedSalon(server, themeId)
+    : await createPublicAccount(server, { themeId });
+  await open(page, account, server);
   await page.getByText(expectedText).visible().first().waitFor();
 }

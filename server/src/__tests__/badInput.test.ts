@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_SYNC_BODY_BYTES } from '@foilio/domain/sync/protocol';
 import fc from 'fast-check';
-import { createUpsertOp, startTestServer } from '../../../test/support/testServer';
+import { setUpAccount, setUpServer } from '../../../test/support/serverSetUp';
+import { createUpsertOp } from '../../../test/support/testServer';
 
 const JSON_ROUTES = [
   ['POST', '/auth/code'],
@@ -14,15 +15,8 @@ const JSON_ROUTES = [
 const NESTED_JSON = '['.repeat(100_000) + ']'.repeat(100_000);
 const UNSTORABLE_TEXTS = ['a\u0000b', 'a\ud800b', 'a\udc00'];
 
-let server, account;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  account = await server.createAccount();
-});
+const server = setUpServer();
+const account = setUpAccount(server);
 
 function sendJson(method, url, body) {
   const headers = { ...account.headers, 'content-type': 'application/json' };

@@ -6,7 +6,6 @@ import type { App } from '../http/App';
 import { handleParamsSchema, optionalQueryTextSchema } from './http/requestSchemas';
 import {
   encodeContent,
-  redirectToCurrentHandle,
   sendContent,
   sendEncodedContent,
   type Content,
@@ -16,7 +15,6 @@ import { renderPostNotFoundPage } from './pages/errorPage';
 import { renderGalleryPage } from './pages/galleryPage';
 import { renderPortfolioPage } from './pages/portfolioPage';
 import { renderPostPage } from './pages/postPage';
-import type { ProfileCache } from './profile/profileCache';
 import { profileResponseSchema, toProfileResponse } from './profile/profileResponse';
 import { findById, type PublicProfile } from './profile/publicProfile';
 import type { ViewCounter } from './views/viewCounter';
@@ -44,7 +42,6 @@ function isVisitorView({ method, headers }: FastifyRequest): boolean {
 export function registerPortfolioRoutes(
   app: App,
   { publicUrl }: ServerDependencies,
-  { getProfile }: ProfileCache,
   viewCounter: ViewCounter,
 ): void {
   const contentCache = new LRUCache<string, EncodedContent>({
@@ -69,16 +66,12 @@ export function registerPortfolioRoutes(
   }
 
   app.get('/@:handle', { schema: portfolioSchema }, async (request, reply) => {
-    const profile = await getProfile(request.params.handle);
-    if (profile.handle !== request.params.handle)
-      return redirectToCurrentHandle(reply, profile.handle);
+    const { profile } = request;
     if (isVisitorView(request)) viewCounter.countView(profile.stylistId);
     return sendCached(reply, profile, 'portfolio', () => renderPortfolioPage(profile, publicUrl));
   });
 
-  app.get('/@:handle/posts', { schema: gallerySchema }, async ({ params, query }, reply) => {
-    const profile = await getProfile(params.handle);
-    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+  app.get('/@:handle/posts', { schema: gallerySchema }, async ({ profile, query }, reply) => {
     const tag = profile.posts.flatMap(post => post.tags).find(postTag => postTag === query.tag);
     return sendCached(reply, profile, `gallery:${tag ?? ''}`, () =>
       renderGalleryPage(profile, tag, publicUrl),
@@ -86,9 +79,7 @@ export function registerPortfolioRoutes(
   });
 
   app.get('/@:handle/posts/:postId', { schema: postSchema }, async (request, reply) => {
-    const profile = await getProfile(request.params.handle);
-    if (profile.handle !== request.params.handle)
-      return redirectToCurrentHandle(reply, profile.handle);
+    const { profile } = request;
     const post = findById(profile.posts, request.params.postId);
     if (!post) return sendContent(reply, renderPostNotFoundPage(profile), 404);
     if (isVisitorView(request)) viewCounter.countView(profile.stylistId, post.id);
@@ -97,9 +88,7 @@ export function registerPortfolioRoutes(
     );
   });
 
-  app.get('/public/:handle', { schema: jsonSchema }, async ({ params }, reply) => {
-    const profile = await getProfile(params.handle);
-    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+  app.get('/public/:handle', { schema: jsonSchema }, async ({ profile }, reply) => {
     return sendCached(reply, profile, 'json', () => ({
       body: JSON.stringify(toProfileResponse(profile, publicUrl)),
       headers: { 'content-type': 'application/json; charset=utf-8' },

@@ -8,6 +8,7 @@ import { createBackgroundRunner } from './http/backgroundRunner';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerPortfolioRoutes } from './portfolio.routes';
 import { createProfileCache } from './profile/profileCache';
+import { requireProfile } from './profile/requireProfile';
 import { createViewCounter } from './views/viewCounter';
 import { registerViewRoutes, scheduleViewFlushes } from './views/views.routes';
 
@@ -16,7 +17,6 @@ export async function registerPublicRoutes(
   dependencies: ServerDependencies,
 ): Promise<void> {
   const { pool } = dependencies;
-  const profileCache = createProfileCache(pool);
   const viewCounter = createViewCounter(pool);
   const runInBackground = createBackgroundRunner(app);
 
@@ -24,8 +24,11 @@ export async function registerPublicRoutes(
   registerErrorHandlers(app);
   scheduleViewFlushes(app, viewCounter);
   registerFontRoutes(app);
-  registerPortfolioRoutes(app, dependencies, profileCache, viewCounter);
-  registerBookingRoutes(app, dependencies, profileCache, runInBackground);
-  registerStatusRoutes(app, dependencies, profileCache);
+  app.register(async (profilePages: App) => {
+    requireProfile(profilePages, createProfileCache(pool));
+    registerPortfolioRoutes(profilePages, dependencies, viewCounter);
+    registerBookingRoutes(profilePages, dependencies, runInBackground);
+    registerStatusRoutes(profilePages, dependencies);
+  });
   registerViewRoutes(app, pool, viewCounter);
 }

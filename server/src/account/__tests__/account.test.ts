@@ -3,11 +3,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { dumpTables } from '../../../../test/support/dumpTables';
 import { uploadPhoto } from '../../../../test/support/photoUpload';
-import {
-  createUpsertOp,
-  startTestServer,
-  type TestServer,
-} from '../../../../test/support/testServer';
+import { setUpServer } from '../../../../test/support/serverSetUp';
+import { createUpsertOp } from '../../../../test/support/testServer';
 import { resumeAccountDeletions } from '../deleteAccount';
 
 const PROFILE = {
@@ -23,13 +20,7 @@ const BOOKING = {
   preferredStart: '2027-04-20T15:00:00.000Z',
 };
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-afterEach(() => jest.restoreAllMocks());
+const server = setUpServer();
 
 async function sendRequest({ headers }, method, url, body?) {
   const response = await server.app.inject({ method, url, headers, body });
@@ -122,6 +113,12 @@ describe('DELETE /account', () => {
     expect(await findRows(account)).not.toEqual([]);
     await deleteAccount(account);
     expect(await findRows(account)).toEqual([]);
+  });
+
+  it('accepts a JSON content type without a body', async () => {
+    const account = await server.createAccount();
+    const headers = { ...account.headers, 'content-type': 'application/json' };
+    expect((await deleteAccount({ headers })).status).toBe(204);
   });
 
   it('deletes the media', async () => {

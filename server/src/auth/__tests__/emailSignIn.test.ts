@@ -2,22 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@foilio/domain/time/durations';
 import { findFreePort } from '../../../../dev/server/findFreePort';
 import { dumpTables } from '../../../../test/support/dumpTables';
-import { startTestServer, type TestServer } from '../../../../test/support/testServer';
+import { setUpServer } from '../../../../test/support/serverSetUp';
 import { createSmtpMailer } from '../../mail/mailer';
 
-let server: TestServer;
+const server = setUpServer();
 let email: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(() => {
   // Resets the hourly limit of the IP address that all tests share.
   server.clock.advance(HOUR_MS);
   email = `${randomUUID()}@foilio.test`;
 });
-afterEach(() => jest.restoreAllMocks());
 
 const postJson = (url, body, headers?) => server.app.inject({ method: 'POST', url, body, headers });
 const requestCode = (address = email) => postJson('/auth/code', { email: address });

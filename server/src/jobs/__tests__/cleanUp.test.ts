@@ -2,27 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { parseMediaUrl } from '@foilio/domain/mediaUrl';
 import { DAY_MS, MINUTE_MS } from '@foilio/domain/time/durations';
 import { uploadPhoto } from '../../../../test/support/photoUpload';
-import {
-  createDeleteOp,
-  createUpsertOp,
-  startTestServer,
-  type TestAccount,
-  type TestServer,
-} from '../../../../test/support/testServer';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
+import { createDeleteOp, createUpsertOp } from '../../../../test/support/testServer';
 import { getOriginalKey } from '../../media/mediaStore';
 import { deleteExpiredRows } from '../deleteExpiredRows';
 import { deleteUnreferencedMedia } from '../deleteUnreferencedMedia';
 
-let server: TestServer;
-let account: TestAccount;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  account = await server.createAccount();
-});
+const server = setUpServer();
+const account = setUpAccount(server);
 
 /** Runs the jobs twice concurrently, as two instances do. */
 async function runJobsAfter(durationMs: number) {

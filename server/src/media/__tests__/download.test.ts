@@ -1,25 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { createPublicAccount, type PublicAccount } from '../../../../test/support/publicAccount';
-import {
-  createDeleteOp,
-  startTestServer,
-  type TestServer,
-} from '../../../../test/support/testServer';
+import { createPublicAccount } from '../../../../test/support/publicAccount';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
+import { createDeleteOp } from '../../../../test/support/testServer';
 
-let server: TestServer;
-let account: PublicAccount;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  account = await createPublicAccount(server);
-});
-
-afterEach(() => jest.restoreAllMocks());
+const server = setUpServer();
+const account = setUpAccount(server);
 
 const getStatusCode = async (url: string, headers = {}) =>
   (await server.app.inject({ url, headers })).statusCode;

@@ -1,25 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { createImage, uploadPhoto } from '../../../../test/support/photoUpload';
-import {
-  startTestServer,
-  type TestAccount,
-  type TestServer,
-} from '../../../../test/support/testServer';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 
-let server: TestServer;
-let account: TestAccount;
+const server = setUpServer();
+const account = setUpAccount(server);
 let jpeg: Buffer;
 
 beforeAll(async () => {
-  server = await startTestServer();
   jpeg = await createImage(800, 600).jpeg().toBuffer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  account = await server.createAccount();
 });
 
 const uploadContent = content => uploadPhoto(server.url, account.token, content);

@@ -1,21 +1,9 @@
 import { gunzipSync } from 'node:zlib';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
 import { buildApp } from '../../buildApp';
-import { createPublicAccount, type PublicAccount } from '../../../../test/support/publicAccount';
-import { startTestServer, type TestServer } from '../../../../test/support/testServer';
 
-let server: TestServer;
-let account: PublicAccount;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  account = await createPublicAccount(server);
-});
-
-afterEach(() => jest.restoreAllMocks());
+const server = setUpServer();
+const account = setUpAccount(server);
 
 const getBody = async (url: string) => (await server.app.inject(url)).body;
 
@@ -117,6 +105,16 @@ describe('addresses', () => {
       expect([statusCode, headers.location]).toEqual([301, path.replace('HANDLE', newHandle)]);
     },
   );
+
+  it('accepts a booking request for a former handle', async () => {
+    await changeHandle(`${account.handle}-new`);
+    expect((await account.submitRequest()).statusCode).toBe(201);
+  });
+
+  it('renders a page for a link with a broken percent escape', async () => {
+    const { headers } = await server.app.inject(`/@${account.handle}%e2`);
+    expect(headers['content-type']).toContain('text/html');
+  });
 
   it.each([
     ['upper case', (handle: string) => `/@${handle.toUpperCase()}`],

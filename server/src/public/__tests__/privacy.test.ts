@@ -1,23 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { VALID_SUBMISSION } from '../../../../test/support/publicAccount';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
 import { buildApp } from '../../buildApp';
-import {
-  createPublicAccount,
-  VALID_SUBMISSION,
-  type PublicAccount,
-} from '../../../../test/support/publicAccount';
-import { startTestServer, type TestServer } from '../../../../test/support/testServer';
 
-let server: TestServer;
-let account: PublicAccount;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  account = await createPublicAccount(server);
-});
+const server = setUpServer();
+const account = setUpAccount(server);
 
 const MARKUP = `"'></title></textarea><marquee>`;
 

@@ -1,23 +1,11 @@
 import ICAL from 'ical.js';
+import { createPublicAccount } from '../../../../test/support/publicAccount';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
 import { TEST_NOW } from '../../../../test/support/testClock';
-import { createPublicAccount, type PublicAccount } from '../../../../test/support/publicAccount';
-import {
-  createDeleteOp,
-  startTestServer,
-  type TestServer,
-} from '../../../../test/support/testServer';
+import { createDeleteOp } from '../../../../test/support/testServer';
 
-let server: TestServer;
-let account: PublicAccount;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  account = await createPublicAccount(server);
-});
+const server = setUpServer();
+const account = setUpAccount(server);
 
 let request: { id: string; statusUrl: string };
 
@@ -45,6 +33,13 @@ describe('the status page', () => {
   it('shows a declined request', async () => {
     await account.updateRecord('bookingRequest', request.id, { status: 'declined' });
     expect(await getHeading()).toBe('That time didn’t work out');
+  });
+
+  it('keeps the service in the link to another request', async () => {
+    const serviceId = await account.createSchedule();
+    const { id, statusUrl } = await account.createRequest({ serviceId });
+    await account.updateRecord('bookingRequest', id, { status: 'declined' });
+    expect((await server.app.inject(statusUrl)).body).toContain(`/book?serviceId=${serviceId}`);
   });
 
   it('counts a request with an appointment as accepted', async () => {

@@ -1,21 +1,10 @@
+import { createPublicAccount } from '../../../../test/support/publicAccount';
+import { setUpAccount, setUpServer } from '../../../../test/support/serverSetUp';
 import { buildApp } from '../../buildApp';
 import { createViewCounter } from '../views/viewCounter';
-import { createPublicAccount, type PublicAccount } from '../../../../test/support/publicAccount';
-import { startTestServer, type TestServer } from '../../../../test/support/testServer';
 
-let server: TestServer;
-let account: PublicAccount;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  account = await createPublicAccount(server);
-});
-
-afterEach(() => jest.restoreAllMocks());
+const server = setUpServer();
+const account = setUpAccount(server);
 
 const getViewCounts = async ({ headers } = account) =>
   (await server.app.inject({ url: '/metrics/views', headers })).json();

@@ -14,6 +14,7 @@ const FORM_STYLES = css`
     flex-direction: column;
   }
   form > .stack {
+    margin-bottom: auto;
     padding-bottom: 24px;
   }
   fieldset {
@@ -137,6 +138,17 @@ const FORM_STYLES = css`
     gap: 8px;
     isolation: isolate;
   }
+  .service-options {
+    display: grid;
+    gap: 8px;
+    isolation: isolate;
+  }
+  .service-options .option {
+    justify-content: start;
+    padding: 10px 14px;
+    text-align: left;
+    white-space: normal;
+  }
   .times-date {
     grid-column: 1 / -1;
   }
@@ -188,6 +200,14 @@ const FORM_STYLES = css`
     }
   }
   @media (min-width: 768px) {
+    form {
+      flex: none;
+    }
+    form .action-bar {
+      position: static;
+      padding-block: 0 48px;
+      border: 0;
+    }
     .days {
       margin-inline: -4px;
       padding: 4px 4px 10px;

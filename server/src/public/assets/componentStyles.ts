@@ -59,6 +59,11 @@ export const COMPONENT_STYLES = css`
   .brand {
     font-size: 1.25rem;
   }
+  .top-title {
+    max-width: 100%;
+    padding-block: 10px 14px;
+    text-align: center;
+  }
   .brand {
     gap: 10px;
     max-width: 100%;
@@ -76,7 +81,6 @@ export const COMPONENT_STYLES = css`
     position: sticky;
     bottom: 0;
     z-index: 1;
-    margin-top: auto;
     padding: 12px 0 max(12px, env(safe-area-inset-bottom));
     border-top: 1px solid var(--border);
     background: var(--background);
@@ -88,6 +92,7 @@ export const COMPONENT_STYLES = css`
     display: none;
   }
   .credit {
+    margin-top: auto;
     padding-block: 36px 24px;
     text-align: center;
   }
@@ -111,7 +116,9 @@ export const COMPONENT_STYLES = css`
     margin-top: 14px;
   }
   .centered {
-    margin-block: auto;
+    display: grid;
+    flex: 1;
+    align-content: center;
   }
   .message-icon {
     display: grid;

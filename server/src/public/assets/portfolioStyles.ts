@@ -30,11 +30,14 @@ export const PORTFOLIO_STYLES = css`
     opacity: 0.84;
   }
   .location {
-    gap: 4px;
     color: var(--hero-accent);
     font-size: 0.875rem;
+    text-wrap: balance;
   }
   .location svg {
+    display: inline;
+    margin-right: 4px;
+    vertical-align: -3px;
     width: 16px;
     height: 16px;
   }
@@ -64,6 +67,7 @@ export const PORTFOLIO_STYLES = css`
     overflow: hidden;
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 3;
+    margin-bottom: 2px;
     font-size: 1.25rem;
   }
   .post-details .button,
@@ -126,6 +130,7 @@ export const PORTFOLIO_STYLES = css`
     padding: 8px 14px;
     border: 1px solid var(--border);
     border-radius: 18px;
+    background: var(--background);
     font-size: 0.875rem;
     line-height: 1.125rem;
     font-weight: 600;

@@ -22,15 +22,15 @@ function getBookableDateRange({ timeZone }: PublicProfile, nowMs: number): DateR
 }
 
 /** Pending requests do not block a slot. Only appointments and time off do. */
-export async function loadAvailableSlots(
+async function loadSlots(
   { pool, clock }: ServerDependencies,
   profile: PublicProfile,
   service: PublicService,
-  stepMin = OFFERED_SLOT_STEP_MIN,
+  dateRange: DateRange,
+  stepMin: number,
 ): Promise<Instant[]> {
   const { stylistId, timeZone, workingHours, minimumNoticeHours } = profile;
   const nowMs = clock.getNowMs();
-  const dateRange = getBookableDateRange(profile, nowMs);
   const { start, end } = toInstantRange(dateRange, timeZone);
   const [{ rows: appointments }, timeOff] = await Promise.all([
     pool.query<ScheduledAppointment>(
@@ -56,6 +56,15 @@ export async function loadAvailableSlots(
   });
 }
 
+export function loadAvailableSlots(
+  dependencies: ServerDependencies,
+  profile: PublicProfile,
+  service: PublicService,
+): Promise<Instant[]> {
+  const dateRange = getBookableDateRange(profile, dependencies.clock.getNowMs());
+  return loadSlots(dependencies, profile, service, dateRange, OFFERED_SLOT_STEP_MIN);
+}
+
 /** Also accepts a start between two offered slots, as long as the service fits there. */
 export async function isSlotAvailable(
   dependencies: ServerDependencies,
@@ -63,6 +72,9 @@ export async function isSlotAvailable(
   service: PublicService,
   start: Instant,
 ): Promise<boolean> {
-  const slots = await loadAvailableSlots(dependencies, profile, service, DURATION_STEP_MIN);
+  const date = toLocalDate(start, profile.timeZone);
+  if (date > getBookableDateRange(profile, dependencies.clock.getNowMs()).lastDate) return false;
+  const dateRange = { firstDate: date, lastDate: date };
+  const slots = await loadSlots(dependencies, profile, service, dateRange, DURATION_STEP_MIN);
   return slots.includes(start);
 }

@@ -7,17 +7,21 @@ import { HttpError } from '../../http/HttpError';
 import type { BackgroundRunner } from '../http/backgroundRunner';
 import { isFormSubmission } from '../http/errorHandlers';
 import { handleParamsSchema, optionalQueryTextSchema } from '../http/requestSchemas';
-import { redirectToCurrentHandle, sendContent } from '../http/responses';
+import { sendContent } from '../http/responses';
 import { renderBookingPage } from '../pages/bookingPage';
 import { renderServiceListPage } from '../pages/serviceListPage';
 import { getBookingPath, getStatusPath } from '../paths';
-import type { ProfileCache } from '../profile/profileCache';
 import { findById, type PublicProfile } from '../profile/publicProfile';
 import { hasSchedule, loadAvailableSlots } from './availableSlots';
 import { RATE_LIMIT_WINDOW_MS } from './rateLimit';
 import { sendRequestEmail } from './requestEmailQueue';
 import { saveBookingRequest } from './saveBookingRequest';
-import { parseSubmission, submissionSchema, type Submission } from './submission';
+import {
+  findRequestedService,
+  parseSubmission,
+  submissionSchema,
+  type Submission,
+} from './submission';
 
 const MAX_SUBMISSION_BYTES = 64 * 1024;
 
@@ -31,13 +35,12 @@ const submissionResponseSchema = z.object({ id: z.string(), statusUrl: z.string(
 export function registerBookingRoutes(
   app: App,
   dependencies: ServerDependencies,
-  { getProfile }: ProfileCache,
   runInBackground: BackgroundRunner,
 ): void {
   const { clock, publicUrl } = dependencies;
 
   async function renderForm(profile: PublicProfile, values: Submission, error?: HttpError) {
-    const service = hasSchedule(profile) ? findById(profile.services, values.serviceId) : undefined;
+    const service = hasSchedule(profile) ? findRequestedService(profile, values) : undefined;
     return renderBookingPage({
       profile,
       values,
@@ -62,9 +65,7 @@ export function registerBookingRoutes(
     return requestId;
   }
 
-  app.get('/@:handle/services', { schema: pageSchema }, async ({ params, query }, reply) => {
-    const profile = await getProfile(params.handle);
-    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+  app.get('/@:handle/services', { schema: pageSchema }, async ({ profile, query }, reply) => {
     const post = findById(profile.posts, query.postId);
     if (profile.services.length === 0) {
       return reply.redirect(getBookingPath(profile.handle, { postId: post?.id }));
@@ -72,9 +73,7 @@ export function registerBookingRoutes(
     return sendContent(reply, renderServiceListPage(profile, post));
   });
 
-  app.get('/@:handle/book', { schema: pageSchema }, async ({ params, query }, reply) => {
-    const profile = await getProfile(params.handle);
-    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+  app.get('/@:handle/book', { schema: pageSchema }, async ({ profile, query }, reply) => {
     const post = findById(profile.posts, query.postId);
     const onlyService = profile.services.length === 1 ? profile.services[0] : undefined;
     const service = findById(profile.services, query.serviceId) ?? post?.service ?? onlyService;
@@ -101,7 +100,7 @@ export function registerBookingRoutes(
       },
     },
     async (request, reply) => {
-      const profile = await getProfile(request.params.handle);
+      const { profile } = request;
       try {
         const id = await submitRequest(profile, request.body, request.ip);
         const statusPath = getStatusPath(profile.handle, id);

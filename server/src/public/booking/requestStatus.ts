@@ -15,6 +15,8 @@ export interface RequestStatus {
   requestId: string;
   state: RequestState;
   serviceName: string;
+  /** Absent unless the service is listed. */
+  serviceId: string | undefined;
   /** The appointment's start when there is one, and the requested start otherwise. */
   start: Instant;
   appointment: Pick<Appointment, 'id' | 'durationMin'> | undefined;
@@ -64,11 +66,13 @@ export async function findRequestStatus(
   const request = await findRecord(pool, profile.stylistId, 'bookingRequest', requestId);
   if (!request) return null;
   const appointment = await findLinkedAppointment(pool, profile.stylistId, request.id);
+  const bookedService = findById(profile.services, appointment?.serviceId);
   return {
     requestId: request.id,
     state: getRequestState(request, appointment, toInstant(clock.getNowMs())),
     // The appointment's own service text is the stylist's private wording.
-    serviceName: findById(profile.services, appointment?.serviceId)?.name ?? request.service,
+    serviceName: bookedService?.name ?? request.service,
+    serviceId: (bookedService ?? findById(profile.services, request.serviceId))?.id,
     start: appointment?.start ?? request.preferredStart,
     appointment: appointment && { id: appointment.id, durationMin: appointment.durationMin },
     post: findById(profile.posts, request.postId),

@@ -3,26 +3,19 @@ import { z } from 'zod';
 import type { ServerDependencies } from '../../dependencies';
 import type { App } from '../../http/App';
 import { handleParamsSchema } from '../http/requestSchemas';
-import { redirectToCurrentHandle, sendContent } from '../http/responses';
+import { sendContent } from '../http/responses';
 import { renderRequestNotFoundPage } from '../pages/errorPage';
 import { renderStatusPage } from '../pages/statusPage';
 import { getStatusPath } from '../paths';
-import type { ProfileCache } from '../profile/profileCache';
 import { createCalendarFile } from './calendarFile';
 import { findRequestStatus } from './requestStatus';
 
 const schema = { hide: true, params: handleParamsSchema.extend({ requestId: z.string() }) };
 
-export function registerStatusRoutes(
-  app: App,
-  dependencies: ServerDependencies,
-  { getProfile }: ProfileCache,
-): void {
+export function registerStatusRoutes(app: App, dependencies: ServerDependencies): void {
   const { clock, publicUrl } = dependencies;
 
-  app.get('/@:handle/requests/:requestId', { schema }, async ({ params }, reply) => {
-    const profile = await getProfile(params.handle);
-    if (profile.handle !== params.handle) return redirectToCurrentHandle(reply, profile.handle);
+  app.get('/@:handle/requests/:requestId', { schema }, async ({ profile, params }, reply) => {
     const status = await findRequestStatus(dependencies, profile, params.requestId);
     if (!status) return sendContent(reply, renderRequestNotFoundPage(profile), 404);
     return sendContent(reply, renderStatusPage(profile, status, publicUrl));
@@ -31,8 +24,7 @@ export function registerStatusRoutes(
   app.get(
     '/@:handle/requests/:requestId/appointment.ics',
     { schema },
-    async ({ params }, reply) => {
-      const profile = await getProfile(params.handle);
+    async ({ profile, params }, reply) => {
       const status = await findRequestStatus(dependencies, profile, params.requestId);
       if (!status) return sendContent(reply, renderRequestNotFoundPage(profile), 404);
       if (status.state !== 'booked' || !status.appointment) {

@@ -1,20 +1,25 @@
 import {
-  idSchema,
   instantSchema,
   localDateSchema,
-  localTimeSchema,
   MAX_NAME_LENGTH,
   STORABLE_TEXT_PATTERN,
 } from '@foilio/domain/entities/fields';
 import type { BookingRequest } from '@foilio/domain/entities/scheduling';
 import { parsePhone } from '@foilio/domain/phone';
+import { normalizeForSearch } from '@foilio/domain/text';
 import type { Instant } from '@foilio/domain/time/instant';
 import { resolveLocalDateTime } from '@foilio/domain/time/timeZone';
 import { z } from 'zod';
 import { HttpError } from '../../http/HttpError';
-import { findById, type PublicProfile } from '../profile/publicProfile';
+import { findById, type PublicProfile, type PublicService } from '../profile/publicProfile';
 
 export const MAX_MESSAGE_LENGTH = 500;
+
+/** Seconds are optional. */
+const zonedStartSchema = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+]);
 
 /** Checks only types. `parseSubmission` checks values, so that the form can show all errors. */
 export const submissionSchema = z.object({
@@ -26,8 +31,8 @@ export const submissionSchema = z.object({
     .describe('An ISO 8601 instant, or YYYY-MM-DDTHH:mm in the business time zone'),
   service: z.string().default(''),
   message: z.string().nullish(),
-  serviceId: idSchema.nullish(),
-  postId: idSchema.nullish(),
+  serviceId: z.string().toLowerCase().nullish(),
+  postId: z.string().toLowerCase().nullish(),
   day: z.string().optional().describe('The day that is selected in the HTML form'),
 });
 
@@ -60,13 +65,12 @@ function rejectValue(context: z.RefinementCtx, message: string): never {
 }
 
 function parseStart(text: string, timeZone: string, context: z.RefinementCtx): Instant {
-  const instant = instantSchema.safeParse(text);
-  if (instant.success) return instant.data;
-  const local = z.tuple([localDateSchema, localTimeSchema]).safeParse(text.split('T'));
+  if (zonedStartSchema.safeParse(text).success) return new Date(text).toISOString();
+  const local = z.tuple([localDateSchema, z.iso.time()]).safeParse(text.split('T'));
   if (!local.success) return rejectValue(context, 'Choose a day and time.');
   const [date, time] = local.data;
   return (
-    resolveLocalDateTime({ date, time }, timeZone) ??
+    resolveLocalDateTime({ date, time: time.slice(0, 'HH:mm'.length) }, timeZone) ??
     rejectValue(context, 'The clocks change that day and skip this time. Choose another.')
   );
 }
@@ -90,10 +94,19 @@ function createValueSchema(profile: PublicProfile, nowMs: number) {
       .nullish()
       .refine(
         id => !id || findById(profile.services, id),
-        'That service is no longer listed. Say what you’d like done.',
+        'That service is no longer listed. Choose another.',
       ),
     message: createVisitorTextSchema(MAX_MESSAGE_LENGTH),
   });
+}
+
+/** Without `serviceId`, a `service` text that is the name of a listed service selects it. */
+export function findRequestedService(
+  { services }: PublicProfile,
+  { serviceId, service }: Submission,
+): PublicService | undefined {
+  if (serviceId) return findById(services, serviceId);
+  return services.find(({ name }) => normalizeForSearch(name) === normalizeForSearch(service));
 }
 
 /** Throws a 400 that names every invalid field. */
@@ -102,7 +115,7 @@ export function parseSubmission(
   profile: PublicProfile,
   nowMs: number,
 ): BookingRequestInput {
-  const service = findById(profile.services, submission.serviceId);
+  const service = findRequestedService(profile, submission);
   // Without JavaScript, a time stays checked while another day is displayed.
   const isStartOnSelectedDay = submission.preferredStart.startsWith(submission.day ?? '');
   const result = createValueSchema(profile, nowMs).safeParse({

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../http/App';
 import { handleError, toHttpError } from '../../http/handleError';
 import { HttpError } from '../../http/HttpError';
@@ -24,14 +24,15 @@ function normalizePageUrl(url: string): string {
 }
 
 /** Visitors get a page, and API callers get the JSON error. */
-export function registerErrorHandlers(app: App): void {
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    if (!isPageRequest(request)) return handleError(error, request, reply);
-    const { statusCode } = toHttpError(error);
-    if (statusCode >= 500) request.log.error({ err: error }, 'Page request failed');
-    return sendContent(reply, renderErrorPage(statusCode), statusCode);
-  });
+export function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  if (!isPageRequest(request)) return handleError(error, request, reply);
+  const { statusCode } = toHttpError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'Page request failed');
+  return sendContent(reply, renderErrorPage(statusCode), statusCode);
+}
 
+export function registerErrorHandlers(app: App): void {
+  app.setErrorHandler(handlePageError);
   app.setNotFoundHandler(async (request, reply) => {
     const normalizedUrl = normalizePageUrl(request.url);
     if (normalizedUrl !== request.url) return redirectPermanently(reply, normalizedUrl);

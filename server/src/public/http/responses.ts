@@ -53,10 +53,3 @@ export function sendContent(reply: FastifyReply, content: Content, statusCode = 
 export function redirectPermanently(reply: FastifyReply, url: string): FastifyReply {
   return reply.header('cache-control', 'no-store').redirect(url, 301);
 }
-
-export function redirectToCurrentHandle(reply: FastifyReply, handle: string): FastifyReply {
-  return redirectPermanently(
-    reply,
-    reply.request.url.replace(/^(\/@|\/public\/)[^/?]+/, `$1${handle}`),
-  );
-}

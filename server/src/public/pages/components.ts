@@ -59,6 +59,13 @@ export function renderButtonLink({ label, path }: Link, variant: '' | 'secondary
   return html`<a class="button ${variant}" href="${path}">${label}</a>`;
 }
 
+function renderTitle({ businessName }: PublicProfile, title: string): SafeHtml {
+  return html`<div class="top-title">
+    <h1>${title}</h1>
+    <p class="muted truncate">${businessName}</p>
+  </div>`;
+}
+
 /** Shows `title` as the page's heading, or the stylist's brand without one. */
 export function renderTopBar(
   profile: PublicProfile,
@@ -69,7 +76,7 @@ export function renderTopBar(
     <a class="back" href="${portfolioPath}" aria-label="Back to ${profile.businessName}"
       >${renderIcon('back')}</a
     >
-    ${title ? html`<h1>${title}</h1>` : html`<p class="brand row serif">${renderBrand(profile)}</p>`}
+    ${title ? renderTitle(profile, title) : html`<p class="brand row serif">${renderBrand(profile)}</p>`}
   </header>`;
 }
 

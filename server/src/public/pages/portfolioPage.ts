@@ -38,7 +38,7 @@ function renderHero(profile: PublicProfile): SafeHtml {
         ${profile.businessName}
       </h1>
       ${profile.bio && html`<p class="bio">${profile.bio}</p>`}
-      ${profile.location && html`<div class="location row">${renderIcon('location')}${profile.location}</div>`}
+      ${profile.location && html`<div class="location">${renderIcon('location')}${profile.location}</div>`}
     </div>
   </header>`;
 }

@@ -114,7 +114,7 @@ function renderStatusLink(statusUrl: string): SafeHtml {
 
 function renderNextStep(
   { handle }: PublicProfile,
-  { state, requestId, post }: RequestStatus,
+  { state, requestId, serviceId, post }: RequestStatus,
   publicUrl: string,
 ): SafeHtml {
   if (state === 'pending') return renderStatusLink(publicUrl + getStatusPath(handle, requestId));
@@ -125,8 +125,8 @@ function renderNextStep(
     });
   }
   return renderButtonLink({
-    label: 'Request another time',
-    path: getBookingPath(handle, { postId: post?.id }),
+    label: state === 'ended' ? 'Book again' : 'Request another time',
+    path: getBookingPath(handle, { serviceId, postId: post?.id }),
   });
 }
 
