@@ -4,8 +4,11 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { findFreePort } from '../../dev/server/findFreePort';
+import { scripts } from '../../server/package.json';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+/** The options of `npm start`, except the one that would read a developer's .env file. */
+const NODE_OPTIONS = scripts.start.match(/--(?!env-file)\S+/g) ?? [];
 
 export type ProductionBuild = Awaited<ReturnType<typeof buildProductionServer>>;
 
@@ -29,7 +32,7 @@ export async function startProductionServer(
 ) {
   const port = variables.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--enable-source-maps', bundlePath], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, bundlePath], {
     env: { PORT: port, PUBLIC_URL: url, MAIL_FROM: 'hello@foilio.test', ...variables },
   });
   const closeEvent = once(child, 'close');
