@@ -21,6 +21,8 @@ export function Badge({ label, tone = 'accent', icon, accessibilityLabel }: Badg
         variant="badge"
         color={foreground}
         numberOfLines={1}
+        // At a larger size it leaves no room for the text beside it.
+        maxFontSizeMultiplier={1.3}
         aria-label={accessibilityLabel}
         style={styles.label}
       >

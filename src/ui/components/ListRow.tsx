@@ -34,11 +34,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={4}>
             {subtitle}
           </Text>
         ) : null}
