@@ -1,12 +1,12 @@
 import type { BookingRequest } from '@foilio/domain/entities/scheduling';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../core/query/usePagedQuery';
 import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
 import { spacing } from '../../ui/tokens';
@@ -61,7 +61,7 @@ export function RequestList({ status, header }: { status: RequestStatus; header:
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={item => item.request.id}
         contentContainerStyle={contentPadding}

@@ -1,8 +1,9 @@
 import { formatPhone } from '@foilio/domain/phone';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStylist } from '../../core/session/useStylist';
+import { VirtualList } from '../../ui/components/VirtualList';
 import type { ClientListItem } from './clientList.repository';
 import { ClientListRow } from './ClientListRow';
 import { useFormatVisitDate } from './useFormatVisitDate';
@@ -33,7 +34,7 @@ export function ClientList({ resultKey, onPressClient, ...listProps }: ClientLis
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       keyExtractor={client => client.id}
       keyboardShouldPersistTaps="handled"

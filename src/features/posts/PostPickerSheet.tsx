@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { Icon } from '../../ui/components/Icon';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PostRow } from './PostRow';
 import { usePosts } from './usePosts';
@@ -22,7 +22,7 @@ export function PostPickerSheet({ selectedPostId, onSelect, ...sheetProps }: Pos
 
   return (
     <Sheet {...sheetProps} isFullHeight>
-      <FlashList
+      <VirtualList
         data={posts}
         keyExtractor={post => post.id}
         onEndReached={loadMore}

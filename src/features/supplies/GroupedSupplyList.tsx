@@ -1,9 +1,9 @@
 import type { SupplyItem } from '@foilio/domain/entities/supplies';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../ui/components/Text';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { useContentPadding } from '../../ui/layout/Screen';
 import { createStyles } from '../../ui/theme';
 import { heights, spacing } from '../../ui/tokens';
@@ -47,7 +47,7 @@ export function GroupedSupplyList<Item extends Pick<SupplyItem, 'category'>>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={groupByCategory(items)}
       keyExtractor={entry => (entry.type === 'heading' ? entry.category : getKey(entry.item))}
       getItemType={entry => entry.type}

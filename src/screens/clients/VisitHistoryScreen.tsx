@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../core/query/usePagedQuery';
 import { ClientHeading } from '../../features/clients/ClientHeading';
@@ -10,6 +9,7 @@ import {
 import { VisitRow } from '../../features/visits/VisitRow';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { EmptyState } from '../../ui/components/EmptyState';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { Header } from '../../ui/layout/Header';
 import { RecordFallbackScreen } from '../../ui/layout/RecordFallbackScreen';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
@@ -28,7 +28,7 @@ export function VisitHistoryScreen({ route }: ScreenProps<'VisitHistory'>) {
 
   return (
     <Screen header={<Header title={t('clients.visits.historyTitle')} />} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={visit => visit.id}
         renderItem={({ item }) => <VisitRow visit={item} />}

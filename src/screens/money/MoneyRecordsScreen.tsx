@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +20,7 @@ import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { Text } from '../../ui/components/Text';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { Header } from '../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
@@ -98,7 +98,7 @@ export function MoneyRecordsScreen({ navigation, route }: ScreenProps<'MoneyReco
       isScrollable={false}
     >
       {items && (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={entry => entry.id}
           getItemType={entry => entry.kind}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MetricsCard } from '../../features/portfolioMetrics/MetricsCard';
@@ -14,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { Section } from '../../ui/components/Section';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { Header } from '../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
@@ -38,7 +38,7 @@ export function PortfolioMetricsScreen({ navigation }: ScreenProps<'PortfolioMet
         />
       }
     >
-      <FlashList
+      <VirtualList
         {...refresh}
         data={topPosts}
         keyExtractor={({ post }) => post.id}

@@ -2,7 +2,6 @@ import type { Post } from '@foilio/domain/entities/post';
 import { formatShortDate } from '@foilio/domain/formatters';
 import { FREE_PLAN_LIMITS } from '@foilio/domain/plan';
 import { toLocalDate } from '@foilio/domain/time/timeZone';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -24,6 +23,7 @@ import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { IconButton } from '../../ui/components/IconButton';
 import { Text } from '../../ui/components/Text';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { TabHeader } from '../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
@@ -86,7 +86,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
         </TabHeader>
       }
     >
-      <FlashList
+      <VirtualList
         {...refresh}
         data={posts}
         numColumns={width < MIN_THREE_COLUMN_WIDTH ? 2 : 3}

@@ -1,5 +1,4 @@
 import type { Service } from '@foilio/domain/entities/scheduling';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeService } from '../../features/services/describeService';
@@ -12,6 +11,7 @@ import { EmptyState } from '../../ui/components/EmptyState';
 import { IconCircle } from '../../ui/components/IconCircle';
 import { ListRow } from '../../ui/components/ListRow';
 import { Text } from '../../ui/components/Text';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { Header } from '../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column, Row } from '../../ui/layout/Stacks';
@@ -91,7 +91,7 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>) {
         </Row>
       }
     >
-      <FlashList
+      <VirtualList
         data={services}
         keyExtractor={service => service.id}
         contentContainerStyle={contentPadding}

@@ -1,5 +1,4 @@
 import { getRecordKey } from '@foilio/domain/sync/protocol';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FailedChangeCard } from '../../features/failedChanges/FailedChangeCard';
@@ -11,6 +10,7 @@ import { useSyncRefresh } from '../../features/sync/useSyncRefresh';
 import { useSyncStatus } from '../../features/sync/useSyncStatus';
 import { Button } from '../../ui/components/Button';
 import { Section } from '../../ui/components/Section';
+import { VirtualList } from '../../ui/components/VirtualList';
 import { Header } from '../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../ui/layout/Screen';
 import { Column } from '../../ui/layout/Stacks';
@@ -40,7 +40,7 @@ export function SyncStatusScreen() {
       }
     >
       {status && changes && (
-        <FlashList
+        <VirtualList
           data={changes}
           keyExtractor={({ entity, id }) => getRecordKey(entity, id)}
           onEndReached={loadMore}

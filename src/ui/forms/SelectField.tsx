@@ -1,11 +1,11 @@
 import { normalizeForSearch } from '@foilio/domain/text';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
+import { VirtualList } from '../components/VirtualList';
 import { Sheet } from '../overlays/Sheet';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { SearchField } from './SearchField';
@@ -52,7 +52,7 @@ function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>)
   return (
     <>
       <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={option => String(option.value)}
         renderItem={({ item }) => renderOption(item)}

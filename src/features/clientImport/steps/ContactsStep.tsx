@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { Text } from '../../../ui/components/Text';
 import { TextButton } from '../../../ui/components/TextButton';
+import { VirtualList } from '../../../ui/components/VirtualList';
 import { SearchField } from '../../../ui/forms/SearchField';
 import { Header } from '../../../ui/layout/Header';
 import { Screen, useContentPadding } from '../../../ui/layout/Screen';
@@ -94,7 +94,7 @@ export function ContactsStep({ contacts, selectedIds, onChange, onContinue }: Co
           </Row>
         )}
       </View>
-      <FlashList
+      <VirtualList
         data={matches}
         extraData={selectedIds}
         keyExtractor={contact => contact.id}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../ui/components/Chip';
 import { ChipRow } from '../../../ui/components/ChipRow';
+import { VirtualList } from '../../../ui/components/VirtualList';
 import { useContentPadding } from '../../../ui/layout/Screen';
 import { Column } from '../../../ui/layout/Stacks';
 import type { ClientRow, ClientTable, ImportRows, SkippedRow } from '../clientImport.types';
@@ -37,7 +37,7 @@ export function ImportRowList({ source, rows, preferredFilters, children }: Impo
   const [selectedFilter, setSelectedFilter] = useState(preferredFilters.find(hasRows) ?? 'new');
 
   return (
-    <FlashList<ClientRow | SkippedRow>
+    <VirtualList<ClientRow | SkippedRow>
       data={rowsByFilter[selectedFilter]}
       keyExtractor={row => String(row.rowNumber)}
       getItemType={row => ('client' in row ? 'client' : 'skipped')}
