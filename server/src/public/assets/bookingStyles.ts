@@ -212,6 +212,9 @@ const FORM_STYLES = css`
       margin-inline: -4px;
       padding: 4px 4px 10px;
     }
+    .days .option {
+      width: 4.5rem;
+    }
   }
 `;
 
