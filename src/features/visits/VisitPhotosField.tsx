@@ -15,7 +15,10 @@ interface VisitPhotosFieldProps {
   savedPostIds: string[];
 }
 
-export function VisitPhotosField({ form: { control }, savedPostIds }: VisitPhotosFieldProps) {
+export function VisitPhotosField({
+  form: { control, getValues },
+  savedPostIds,
+}: VisitPhotosFieldProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clientId = useWatch({ control, name: 'clientId' });
@@ -39,7 +42,10 @@ export function VisitPhotosField({ form: { control }, savedPostIds }: VisitPhoto
 
   function addPost(): void {
     expectAddedPost();
-    navigation.navigate('PostEdit', { clientId: clientId ?? undefined });
+    navigation.navigate('PostEdit', {
+      clientId: clientId ?? undefined,
+      serviceName: getValues('service'),
+    });
   }
 
   function togglePost(postId: string): void {

@@ -92,14 +92,20 @@ async function findLastVisit(
   return visit;
 }
 
-/** A repeated service uses its previous formula, so a haircut never records a color. */
-function suggestFormulaId(formulas: ClientFormula[], sameServiceVisit?: Visit): string | null {
-  const [latestFormula] = formulas;
-  if (!sameServiceVisit) return latestFormula?.id ?? null;
-  const isNewFormula =
-    latestFormula?.lastUsedAt === null && latestFormula.createdAt >= sameServiceVisit.date;
-  if (isNewFormula) return latestFormula.id;
-  return formulas.find(({ id }) => id === sameServiceVisit.formulaId)?.id ?? null;
+/**
+ * A formula added since the last visit, or else the one that this service used last time. Any
+ * other guess would record a color on a haircut.
+ */
+function suggestFormulaId(
+  formulas: ClientFormula[],
+  lastVisit: Visit | undefined,
+  sameServiceVisit: Visit | undefined,
+): string | null {
+  const newFormula = formulas.find(
+    ({ lastUsedAt, createdAt }) => !lastUsedAt && (!lastVisit || createdAt > lastVisit.createdAt),
+  );
+  const formula = newFormula ?? formulas.find(({ id }) => id === sameServiceVisit?.formulaId);
+  return formula?.id ?? null;
 }
 
 /** The method of the client's last visit, or else of the stylist's last payment. */
@@ -133,7 +139,7 @@ async function prefillFields(
     clientId,
     date: appointment && appointment.start < now ? appointment.start : now,
     service,
-    formulaId: suggestFormulaId(formulas, sameServiceVisit),
+    formulaId: suggestFormulaId(formulas, lastVisit, sameServiceVisit),
     priceChargedCents: servicePriceCents ?? sameServiceVisit?.priceChargedCents ?? 0,
     productCostCents: 0,
     postIds: [],

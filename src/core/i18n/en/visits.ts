@@ -24,7 +24,7 @@ export const visits = {
     productCost: 'Product cost',
     productCostHint: 'Only products you haven’t already logged as an expense.',
     photos: 'After photos',
-    photosHint: 'Tap the looks from this visit.',
+    photosHint: 'Tap the photos from this visit.',
     save: 'Save visit',
     saved: 'Visit saved',
   },

@@ -22,7 +22,7 @@ async function createFormula(createdAt) {
 
 function createVisit(service, date, fields = {}) {
   const visit = { clientId, service, date, priceChargedCents: 0, productCostCents: 0, ...fields };
-  return createRecord(session, 'visit', visit);
+  return session.write(writer => writer.create('visit', visit, { createdAt: date }));
 }
 
 async function readCheckOutFields(service) {
@@ -33,6 +33,11 @@ async function readCheckOutFields(service) {
 
 test('suggests no formula for a service that used none last time', async () => {
   await createVisit('Cut', FEBRUARY);
+  await createVisit('Gloss', MARCH, { formulaId: await createFormula(JANUARY) });
+  expect((await readCheckOutFields('Cut')).formulaId).toBeNull();
+});
+
+test('suggests no earlier formula for a service that is new to the client', async () => {
   await createVisit('Gloss', MARCH, { formulaId: await createFormula(JANUARY) });
   expect((await readCheckOutFields('Cut')).formulaId).toBeNull();
 });
