@@ -27,7 +27,7 @@ test('a busy calendar', async ({ phone, page, capture, themeId }) => {
   await capture('rebook');
   await page.getByRole('switch', { name: 'Repeat' }).click();
   await phone.pickDateTime('Date', '2027-04-14');
-  for (let count = 0; count < 3; count++) await phone.tap('Decrease How often');
+  for (let count = 0; count < 4; count++) await phone.tap('Decrease How often');
   await phone.getField('Note').scrollIntoViewIfNeeded();
   await capture('repeat');
   await page.getByRole('switch', { name: 'Repeat' }).click();

@@ -2,7 +2,7 @@ import { toLocalDate } from '@foilio/domain/time/timeZone';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../core/session/useNow';
+import { useNow, useToday } from '../../core/session/useNow';
 import { useStylist } from '../../core/session/useStylist';
 import { AppointmentActionSheet } from '../../features/appointments/detail/AppointmentActionSheet';
 import {
@@ -30,6 +30,7 @@ import { Column } from '../../ui/layout/Stacks';
 export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetail'>) {
   const { t } = useTranslation();
   const stylist = useStylist();
+  const now = useNow();
   const today = useToday();
   const detail = useAppointmentDetail(route.params.appointmentId);
   const { applyUpdate, conflictSheet } = useAppointmentUpdate();
@@ -38,7 +39,8 @@ export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetai
   // After a delete the screen slides away, and must not announce a missing record meanwhile.
   if (!detail) return <RecordFallbackScreen isLoading={detail === undefined || !isFocused} />;
 
-  const { appointment, overlap, unansweredRequest } = detail;
+  const { appointment, overlap } = detail;
+  const unansweredRequest = appointment.start > now ? detail.unansweredRequest : null;
   const { client } = appointment;
   const isBooked = appointment.status === 'booked';
   const confirmationText = createConfirmationText(stylist, appointment, unansweredRequest);
@@ -85,6 +87,7 @@ export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetai
       <ClientBriefing clientId={appointment.clientId} />
       <AppointmentActionSheet
         detail={detail}
+        isOnLaterDate={isOnLaterDate}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
         onChangeStatus={status => applyUpdate(appointment, { status })}

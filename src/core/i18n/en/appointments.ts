@@ -3,7 +3,7 @@ export const appointments = {
   status: { booked: 'Booked', completed: 'Completed', cancelled: 'Cancelled', noShow: 'No-show' },
   setStatus: {
     booked: 'Mark booked',
-    completed: 'Mark completed',
+    completed: 'Mark completed, with no payment',
     cancelled: 'Cancel appointment',
     noShow: 'Mark no-show',
   },

@@ -19,6 +19,7 @@ const STATUS_ACTIONS = [
 
 interface AppointmentActionSheetProps {
   detail: AppointmentDetail;
+  isOnLaterDate: boolean;
   isVisible: boolean;
   onClose: () => void;
   onChangeStatus: (status: Appointment['status']) => void;
@@ -26,6 +27,7 @@ interface AppointmentActionSheetProps {
 
 export function AppointmentActionSheet({
   detail: { appointment, visitId, laterRepeatIds },
+  isOnLaterDate,
   onChangeStatus,
   ...sheetProps
 }: AppointmentActionSheetProps) {
@@ -56,14 +58,20 @@ export function AppointmentActionSheet({
     });
   }
 
-  // A checked-out appointment stays completed for as long as its visit exists.
-  const actions: SheetAction[] = STATUS_ACTIONS.filter(
-    ({ status }) => status !== appointment.status && (visitId === null || status === 'completed'),
-  ).map(({ status, icon }) => ({
-    label: t(`appointments.setStatus.${status}`),
-    icon,
-    onPress: () => onChangeStatus(status),
-  }));
+  function isStatusAllowed(status: Appointment['status']): boolean {
+    if (status === appointment.status) return false;
+    // A checked-out appointment stays completed for as long as its visit exists.
+    if (visitId !== null) return status === 'completed';
+    return !isOnLaterDate || status === 'booked' || status === 'cancelled';
+  }
+
+  const actions: SheetAction[] = STATUS_ACTIONS.filter(({ status }) => isStatusAllowed(status)).map(
+    ({ status, icon }) => ({
+      label: t(`appointments.setStatus.${status}`),
+      icon,
+      onPress: () => onChangeStatus(status),
+    }),
+  );
   actions.push({
     label: t('appointments.delete.action'),
     icon: 'trash-can-outline',

@@ -40,9 +40,9 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
   const { formatTime, formatDateTime } = useFormatters();
   const form = useZodForm(appointmentFormSchema, draft.values);
   const { control, setValue } = form;
-  const [date, time, timing, recurrence] = useWatch({
+  const [date, time, timing, recurrence, serviceId] = useWatch({
     control,
-    name: ['date', 'time', 'timing', 'recurrence'],
+    name: ['date', 'time', 'timing', 'recurrence', 'serviceId'],
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
   const save = useWriteMutation(saveDraft);
@@ -126,6 +126,9 @@ export function AppointmentForm({ draft, services }: AppointmentFormProps) {
       {(draft.mode === 'create' || draft.mode === 'rebook') && (
         <RepeatFields
           firstDate={date}
+          serviceIntervalWeeks={
+            services.find(({ id }) => id === serviceId)?.rebookIntervalWeeks ?? null
+          }
           recurrence={recurrence}
           skipped={check?.repeatPlan?.skipped ?? []}
           onChange={value => setValue('recurrence', value, { shouldDirty: true })}

@@ -17,14 +17,25 @@ import { spacing } from '../../../ui/tokens';
 import { getClientName } from '../getClientName';
 import type { SkippedRepeat } from '../series.repository';
 
-const DEFAULT_RECURRENCE: Recurrence = { intervalWeeks: 4, occurrenceCount: 6 };
+const DEFAULT_INTERVAL_WEEKS = 4;
+const DEFAULT_OCCURRENCE_COUNT = 6;
 const MAX_INTERVAL_WEEKS = 26;
 
 interface RepeatFieldsProps {
   firstDate: LocalDate;
+  /** The chosen service's rebook interval, which a new recurrence starts with. */
+  serviceIntervalWeeks: number | null;
   recurrence: Recurrence | null;
   skipped: readonly SkippedRepeat[];
   onChange: (recurrence: Recurrence | null) => void;
+}
+
+function createRecurrence(intervalWeeks: number, occurrenceCount: number): Recurrence {
+  const limitedWeeks = Math.min(intervalWeeks, MAX_INTERVAL_WEEKS);
+  return {
+    intervalWeeks: limitedWeeks,
+    occurrenceCount: Math.min(occurrenceCount, getMaxOccurrenceCount(limitedWeeks)),
+  };
 }
 
 function SkippedDates({ skipped }: Pick<RepeatFieldsProps, 'skipped'>) {
@@ -66,12 +77,7 @@ function RecurrenceSteppers({
         max={MAX_INTERVAL_WEEKS}
         step={1}
         valueText={t('appointments.repeat.every', { count: intervalWeeks })}
-        onChange={weekCount =>
-          onChange({
-            intervalWeeks: weekCount,
-            occurrenceCount: Math.min(occurrenceCount, getMaxOccurrenceCount(weekCount)),
-          })
-        }
+        onChange={weekCount => onChange(createRecurrence(weekCount, occurrenceCount))}
       />
       <StepperField
         label={t('appointments.repeat.occurrences')}
@@ -87,15 +93,25 @@ function RecurrenceSteppers({
   );
 }
 
-export function RepeatFields({ firstDate, recurrence, skipped, onChange }: RepeatFieldsProps) {
+export function RepeatFields({
+  firstDate,
+  serviceIntervalWeeks,
+  recurrence,
+  skipped,
+  onChange,
+}: RepeatFieldsProps) {
   const { t } = useTranslation();
+  const defaultRecurrence = createRecurrence(
+    serviceIntervalWeeks ?? DEFAULT_INTERVAL_WEEKS,
+    DEFAULT_OCCURRENCE_COUNT,
+  );
   return (
     <Card variant="list">
       <SwitchRow
         label={t('appointments.repeat.label')}
         description={t('appointments.repeat.description')}
         value={recurrence !== null}
-        onChange={isOn => onChange(isOn ? DEFAULT_RECURRENCE : null)}
+        onChange={isOn => onChange(isOn ? defaultRecurrence : null)}
       />
       {recurrence && (
         <Column style={{ paddingBottom: spacing.md }}>

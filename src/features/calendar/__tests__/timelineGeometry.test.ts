@@ -1,4 +1,9 @@
-import { applyDragOffset, getAutoScrollOffset, getDragOffset } from '../timeline/timelineGeometry';
+import {
+  applyDragOffset,
+  getAutoScrollOffset,
+  getDragOffset,
+  getHourHeight,
+} from '../timeline/timelineGeometry';
 
 describe('getDragOffset', () => {
   const geometry = { minuteHeight: 1, columnWidth: 50, columnCount: 7 };
@@ -55,4 +60,8 @@ describe('applyDragOffset', () => {
       time: '00:30',
     });
   });
+});
+
+it('doubles the hour height of a day at 200% text size', () => {
+  expect(getHourHeight(320, 2)).toBe(2 * getHourHeight(320, 1));
 });

@@ -9,8 +9,8 @@ import { hasAllergy } from '../../clients/allergies';
 import { AllergyBadge } from '../../clients/AllergyBadge';
 import { GRID_FONT_SIZE_MULTIPLIER } from '../DayCell';
 import type { PositionedEntry } from './dayLayout';
+import { COMPACT_MAX_WIDTH } from './timelineGeometry';
 
-const COMPACT_MAX_WIDTH = 90;
 const ALLERGY_BADGE_MIN_WIDTH = 190;
 const BADGE_HEIGHT = 26;
 const TWO_LINE_HEIGHT = 40;

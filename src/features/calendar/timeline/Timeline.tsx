@@ -24,12 +24,10 @@ import { createDayLayout } from './dayLayout';
 import { MINUTES_PER_DAY } from './daySpans';
 import { getFocusMinute } from './getFocusMinute';
 import { HOUR_AXIS_WIDTH, HourGrid } from './HourGrid';
+import { getHourHeight } from './timelineGeometry';
 import { TimeOffBlock } from './TimeOffBlock';
 import { useTimelineScroll } from './useTimelineScroll';
 
-// Half an hour of a day, and an hour of a week, are at least one touch target high.
-const DAY_HOUR_HEIGHT = 88;
-const WEEK_HOUR_HEIGHT = 56;
 const BOTTOM_PADDING = 72;
 const EMPTY_SCHEDULE: Schedule = { appointments: [], timeOff: [] };
 
@@ -60,10 +58,10 @@ export function Timeline({ dateRange, schedule }: TimelineProps) {
   const dates = listDates(dateRange);
   const isWeek = dates.length > 1;
   const insets = useTimelineInsets(isWeek);
+  const columnWidth = (width - insets.paddingLeft - insets.paddingRight) / dates.length;
   const geometry = {
-    minuteHeight:
-      (isWeek ? WEEK_HOUR_HEIGHT : DAY_HOUR_HEIGHT * Math.min(2, Math.max(1, fontScale))) / 60,
-    columnWidth: (width - insets.paddingLeft - insets.paddingRight) / dates.length,
+    minuteHeight: getHourHeight(columnWidth, fontScale) / 60,
+    columnWidth,
     columnCount: dates.length,
   };
   const layouts = dates.map(date => createDayLayout(date, schedule ?? EMPTY_SCHEDULE, timeZone));

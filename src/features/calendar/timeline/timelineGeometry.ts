@@ -6,6 +6,12 @@ import { MINUTES_PER_DAY, type DaySpan } from './daySpans';
 import type { Viewport } from './useTimelineScroll';
 
 export const MIN_BLOCK_HEIGHT = 18;
+/** A narrower block shows only a first name and icons. */
+export const COMPACT_MAX_WIDTH = 90;
+// Half an hour of a wide column, and an hour of a compact one, are at least one touch target high.
+const HOUR_HEIGHT = 88;
+const COMPACT_HOUR_HEIGHT = 56;
+const MAX_FONT_SCALE = 2;
 const DRAG_STEP_MIN = 15;
 const AUTO_SCROLL_EDGE = 48;
 const AUTO_SCROLL_MIN_DRAG = 12;
@@ -20,6 +26,12 @@ export interface TimelineGeometry {
 export interface DragOffset {
   dayCount: number;
   minuteCount: number;
+}
+
+/** Grows with the text size, except in compact columns, whose text barely scales. */
+export function getHourHeight(columnWidth: number, fontScale: number): number {
+  if (columnWidth < COMPACT_MAX_WIDTH) return COMPACT_HOUR_HEIGHT;
+  return HOUR_HEIGHT * clamp(fontScale, 1, MAX_FONT_SCALE);
 }
 
 export function getSpanFrame(span: DaySpan, { minuteHeight }: TimelineGeometry) {

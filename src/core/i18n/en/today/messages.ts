@@ -11,7 +11,7 @@ export const messages = {
       'Hi {firstName}, a reminder that you’re booked at {businessName} tomorrow, {date} at {time}. See you then!',
     birthday: 'Happy birthday, {firstName}! {businessName} wishes you a wonderful day.',
     rebookDue:
-      'Hi {firstName}, {businessName} here. It’s about time for your next visit. Want me to save you a spot?',
+      'Hi {firstName}, {businessName} here. It’s about time for your next visit. Reply here, or pick a time at {{pageUrl}}',
     requestReply: 'Hi {firstName}, {businessName} here. Thank you for your booking request! ',
     moved:
       'Hi {firstName}, your appointment at {businessName} has moved to {date} at {time}. See you then!',
