@@ -7,6 +7,8 @@ import {
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PhotoPicker, PhotoPickResult } from '../core/device/media.types';
 
+const IOS_DISMISSAL_DURATION_MS = 500;
+
 function translateResponse(response: ImagePickerResponse): PhotoPickResult {
   if (response.didCancel) return { status: 'cancelled' };
   if (response.errorCode === 'permission') return { status: 'denied' };
@@ -27,9 +29,15 @@ async function takePhoto(): Promise<PhotoPickResult> {
   return translateResponse(await launchCamera({ mediaType: 'photo' }));
 }
 
+async function choosePhoto(): Promise<PhotoPickResult> {
+  const response = await launchImageLibrary({ mediaType: 'photo' });
+  // On iOS the library responds while its picker is still closing, when a modal can fail to open.
+  if (Platform.OS === 'ios') {
+    await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  }
+  return translateResponse(response);
+}
+
 export const photoPicker: PhotoPicker = {
-  async pickPhoto(source) {
-    if (source === 'camera') return takePhoto();
-    return translateResponse(await launchImageLibrary({ mediaType: 'photo' }));
-  },
+  pickPhoto: source => (source === 'camera' ? takePhoto() : choosePhoto()),
 };

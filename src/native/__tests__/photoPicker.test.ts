@@ -57,3 +57,12 @@ test('rejects with the message of any other error', async () => {
   launchImageLibrary.mockResolvedValue({ errorCode: 'others', errorMessage: 'Disk full' });
   await expect(photoPicker.pickPhoto('library')).rejects.toThrow('Disk full');
 });
+
+test('responds on iOS only after the library picker has had time to close', async () => {
+  jest.useFakeTimers();
+  const onResult = jest.fn();
+  void photoPicker.pickPhoto('library').then(onResult);
+  await jest.advanceTimersByTimeAsync(400);
+  jest.useRealTimers();
+  expect(onResult).not.toHaveBeenCalled();
+});
