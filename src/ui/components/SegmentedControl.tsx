@@ -29,7 +29,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'} isCentered>
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'textMuted'}
+                isCentered
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>
