@@ -16,16 +16,15 @@ import {
   CHECKLIST_TABLES,
   readChecklist,
   saveChecklistState,
-  type SetupProgress,
+  type Checklist,
 } from './checklist.repository';
 
-function ChecklistCard({
-  progress,
-  onDismiss,
-}: {
-  progress: SetupProgress;
+interface ChecklistCardProps {
+  checklist: Checklist;
   onDismiss: () => void;
-}) {
+}
+
+function ChecklistCard({ checklist: { progress, latestPostId }, onDismiss }: ChecklistCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const needsOnlyHours = progress.hasServices && !progress.hasHours;
@@ -49,7 +48,7 @@ function ChecklistCard({
       hintKey: 'post',
       icon: 'image-multiple-outline',
       isComplete: progress.hasPublicPost,
-      onPress: () => navigation.navigate('PostEdit'),
+      onPress: () => navigation.navigate('PostEdit', { postId: latestPostId }),
     },
     {
       key: 'share',
@@ -114,7 +113,7 @@ export function SetupChecklist() {
   }, [unsavedState, saveState]);
 
   if (checklist?.state !== 'open') return null;
-  return <ChecklistCard progress={checklist.progress} onDismiss={() => saveState('closed')} />;
+  return <ChecklistCard checklist={checklist} onDismiss={() => saveState('closed')} />;
 }
 
 const styles = StyleSheet.create({

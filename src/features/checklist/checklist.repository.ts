@@ -32,6 +32,8 @@ export interface Checklist {
   /** False when `state` differs from the stored one, and must be saved to stay in effect. */
   isStateSaved: boolean;
   progress: SetupProgress;
+  /** The post that the publishing step opens. Undefined without posts. */
+  latestPostId: string | undefined;
 }
 
 async function hasRow(database: SqlExecutor, source: string): Promise<boolean> {
@@ -64,7 +66,10 @@ export async function readChecklist(database: SqlExecutor): Promise<Checklist | 
   const isEstablished = storedState === null && progress.hasClients;
   const isComplete = Object.values(progress).every(Boolean);
   const state = isEstablished || isComplete ? 'closed' : 'open';
-  return { state, isStateSaved: state === storedState, progress };
+  const [latestPost] = await database.query<{ id: string }>(
+    'SELECT id FROM post ORDER BY createdAt DESC LIMIT 1',
+  );
+  return { state, isStateSaved: state === storedState, progress, latestPostId: latestPost?.id };
 }
 
 export function saveChecklistState(writer: RecordWriter, state: ChecklistState): Promise<void> {

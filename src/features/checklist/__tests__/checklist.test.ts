@@ -42,6 +42,12 @@ test('does not count a private post', async () => {
   expect(await readChecklist(database)).toMatchObject({ progress: { hasPublicPost: false } });
 });
 
+test('names an existing private post as the one to publish', async () => {
+  const { database, write } = await openSyncedSession();
+  const { id } = await write(writer => writer.create('post', { isPublic: false }));
+  expect(await readChecklist(database)).toMatchObject({ latestPostId: id });
+});
+
 test('closes when every step is complete', async () => {
   const { database, stylistId, write } = await openSyncedSession();
   await write(async writer => {
