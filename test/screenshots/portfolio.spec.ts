@@ -33,6 +33,7 @@ test('filled portfolio', async ({ phone, capture, themeId }) => {
   await phone.tap('Use photo');
   await expect(phone.getButton('Change logo')).toBeVisible();
   await phone.tap(/^Save/);
+  await expect(phone.getButton('Copy link')).toBeVisible();
   await capture('share-link');
   await saveExport(phone, /Print or save/, 'qr-code.png');
   await phone.tap('Back');

@@ -1,3 +1,4 @@
+import type { Payment } from '@foilio/domain/entities/money';
 import type { Stylist } from '@foilio/domain/entities/stylist';
 import { getComparisonPeriod, splitByMonth, type Period } from '@foilio/domain/money/period';
 import {
@@ -94,6 +95,18 @@ function listServiceTotals(
      FROM visit WHERE date >= ? AND date < ? AND service <> ''
      GROUP BY service HAVING amountCents > 0 ORDER BY amountCents DESC, service`,
     [start, end],
+  );
+}
+
+/** In descending order of amount, which includes tips. */
+export function listMethodTotals(
+  database: SqlExecutor,
+  { firstDate, lastDate }: DateRange,
+): Promise<Pick<Payment, 'method' | 'amountCents'>[]> {
+  return database.query(
+    `SELECT method, sum(amountCents) AS amountCents FROM payment WHERE date BETWEEN ? AND ?
+     GROUP BY method ORDER BY amountCents DESC, method`,
+    [firstDate, lastDate],
   );
 }
 

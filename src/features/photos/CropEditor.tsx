@@ -8,6 +8,7 @@ import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
 import { Text } from '../../ui/components/Text';
 import { Column, Row } from '../../ui/layout/Stacks';
+import { useBottomInset } from '../../ui/layout/useBottomInset';
 import { useGutter } from '../../ui/layout/useGutter';
 import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -67,7 +68,7 @@ export function CropEditor({
   const bounds = frame && { image, frame, minZoom };
   const padding = {
     paddingTop: insets.top + spacing.md,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingBottom: Math.max(useBottomInset(), spacing.md),
     paddingHorizontal: useGutter(),
   };
 

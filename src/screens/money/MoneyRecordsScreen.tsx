@@ -12,6 +12,7 @@ import {
 } from '../../features/money/ledger.repository';
 import { LedgerRow } from '../../features/money/LedgerRow';
 import { LineSummary } from '../../features/money/LineSummary';
+import { MethodTotals } from '../../features/money/MethodTotals';
 import { getLineFilter } from '../../features/money/moneyLines';
 import { RentBreakdown } from '../../features/money/RentBreakdown';
 import { useMoneyOverview } from '../../features/money/useMoneyOverview';
@@ -65,6 +66,7 @@ export function MoneyRecordsScreen({ navigation, route }: ScreenProps<'MoneyReco
   const listHeader = overview && (
     <Column gap="md" style={styles.listHeader}>
       <LineSummary overview={overview} line={line} service={service} />
+      {line === 'revenue' && service === undefined && <MethodTotals period={period} />}
       {line === 'rent' && <RentBreakdown overview={overview} />}
       {line === 'products' && (
         <SegmentedControl

@@ -3,7 +3,7 @@ import { LockedDocumentScreen } from '../../features/documents/LockedDocumentScr
 import { LookbookBuilder } from '../../features/lookbook/LookbookBuilder';
 import { LOOKBOOK_ICONS } from '../../features/lookbook/lookbookIcons';
 import { useIsPro } from '../../features/plan/useIsPro';
-import { usePublicPostCount } from '../../features/posts/usePosts';
+import { usePostCount, usePublicPostCount } from '../../features/posts/usePosts';
 import type { ScreenProps } from '../../navigation/routes/root.routes';
 import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
@@ -13,6 +13,7 @@ import { Screen } from '../../ui/layout/Screen';
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const postCount = usePostCount();
   const publicPostCount = usePublicPostCount();
 
   if (!isPro) {
@@ -35,11 +36,15 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
           title={t('portfolio.lookbook.emptyTitle')}
           message={t('portfolio.lookbook.emptyMessage')}
         >
-          <Button
-            label={t('portfolio.addPost')}
-            icon="plus"
-            onPress={() => navigation.navigate('PostEdit')}
-          />
+          {postCount ? (
+            <Button label={t('portfolio.lookbook.openPosts')} onPress={navigation.goBack} />
+          ) : (
+            <Button
+              label={t('portfolio.addPost')}
+              icon="plus"
+              onPress={() => navigation.navigate('PostEdit')}
+            />
+          )}
         </EmptyState>
       )}
     </Screen>

@@ -2,7 +2,7 @@ import { getPeriod } from '@foilio/domain/money/period';
 import { openOfflineSession } from '../../../../test/support/testSession';
 import { readVisitDraft } from '../../visits/visitDraft';
 import { saveVisit } from '../../visits/visits.repository';
-import { readMoneyOverview } from '../profit.repository';
+import { listMethodTotals, readMoneyOverview } from '../profit.repository';
 
 const TODAY = '2027-04-13';
 const MONTHLY_600 = { effectiveDate: '2027-01-01', amountCents: 60000, period: 'month' };
@@ -123,5 +123,17 @@ test('services are ranked by the sum of their prices', async () => {
   expect((await readOverview('week')).serviceTotals).toEqual([
     { service: 'Gloss', visitCount: 2, amountCents: 12000 },
     { service: 'Balayage', visitCount: 1, amountCents: 10000 },
+  ]);
+});
+
+test('sums the payments of a period by method, largest first', async () => {
+  await createRecord('payment', { date: '2027-04-12', method: 'cash', amountCents: 2500 });
+  await createRecord('payment', { date: '2027-04-13', method: 'card', amountCents: 4000 });
+  await createRecord('payment', { date: '2027-04-18', method: 'cash', amountCents: 3000 });
+  await createRecord('payment', { date: '2027-04-19', method: 'card', amountCents: 9000 });
+
+  expect(await listMethodTotals(session.database, getPeriod('week', 0, TODAY, 1))).toEqual([
+    { method: 'cash', amountCents: 5500 },
+    { method: 'card', amountCents: 4000 },
   ]);
 });
