@@ -18,13 +18,11 @@ const instant = fc
 
 const recordsArbitrary = fc.record({
   payment: fc.array(
-    fc
-      .tuple(date, cents, cents)
-      .map(([date, priceCents, tipCents]) => ({
-        date,
-        amountCents: priceCents + tipCents,
-        tipCents,
-      })),
+    fc.tuple(date, cents, cents).map(([date, priceCents, tipCents]) => ({
+      date,
+      amountCents: priceCents + tipCents,
+      tipCents,
+    })),
     { minLength: 5, maxLength: 30 },
   ),
   expense: fc.array(
