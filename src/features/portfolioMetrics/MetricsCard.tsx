@@ -20,7 +20,7 @@ export function MetricsCard({ title, metrics, isHero }: MetricsCardProps) {
       <Text variant="overline" color={isHero ? 'heroAccent' : 'accentText'}>
         {title}
       </Text>
-      <Row align="flex-start" style={styles.metrics}>
+      <Row align="flex-start" gap="md" style={styles.metrics}>
         {METRIC_NAMES.map(name => (
           <View
             key={name}

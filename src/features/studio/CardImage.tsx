@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 /** Receives 1 when an image starts loading and -1 when it ends. A capture must wait for 0. */
@@ -13,7 +13,8 @@ export function CardImage({ uri }: { uri: string }) {
   const [loadedUri, setLoadedUri] = useState<string>();
   const isLoaded = loadedUri === uri;
 
-  useEffect(() => {
+  // A passive effect would leave the share button enabled for a frame before the image has loaded.
+  useLayoutEffect(() => {
     if (isLoaded) return;
     changePendingCount(1);
     return () => changePendingCount(-1);
