@@ -11,7 +11,7 @@ import { createTestStylist } from './testSession';
 const PAST_DATE = '2027-03-02';
 const FUTURE_DATE = '2027-04-16';
 
-export const PRO_PLAN = { plan: 'pro', proUntil: '2028-01-01T00:00:00.000Z' } as const;
+const PRO_PLAN = { plan: 'pro', proUntil: '2028-01-01T00:00:00.000Z' } as const;
 
 /** Stores credentials and a database on `device`, as an earlier launch would have. */
 export async function storeAccount<Result>(
