@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 /** PostScript names, which equal the file names, so one name works on iOS and Android. */
-export const fonts = {
+const fonts = {
   serif: 'Fraunces-SemiBold',
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

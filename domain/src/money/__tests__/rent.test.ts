@@ -4,50 +4,50 @@ const MONTHLY_600 = { effectiveDate: '2027-01-01', amountCents: 60000, period: '
 const JULY_RAISE = { effectiveDate: '2027-07-01', amountCents: 70000, period: 'month' };
 const WEEKLY_100 = { effectiveDate: '2027-01-01', amountCents: 10000, period: 'week' };
 
-function prorate(rates, firstDate, lastDate) {
+function prorateRent(rates, firstDate, lastDate) {
   return calculateProratedRent(rates, { firstDate, lastDate });
 }
 
 test('600 a month is 138.06 for 29 March to 4 April', () => {
-  expect(prorate([MONTHLY_600], '2027-03-29', '2027-04-04')).toBe(13806);
+  expect(prorateRent([MONTHLY_600], '2027-03-29', '2027-04-04')).toBe(13806);
 });
 
 test('600 a month is exactly 600.00 for March', () => {
-  expect(prorate([MONTHLY_600], '2027-03-01', '2027-03-31')).toBe(60000);
+  expect(prorateRent([MONTHLY_600], '2027-03-01', '2027-03-31')).toBe(60000);
 });
 
 test('600 a month is exactly 600.00 for February of a leap year', () => {
-  expect(prorate([MONTHLY_600], '2028-02-01', '2028-02-29')).toBe(60000);
+  expect(prorateRent([MONTHLY_600], '2028-02-01', '2028-02-29')).toBe(60000);
 });
 
 test('a weekly rate is exact for a week that spans two months', () => {
-  expect(prorate([WEEKLY_100], '2027-03-29', '2027-04-04')).toBe(10000);
+  expect(prorateRent([WEEKLY_100], '2027-03-29', '2027-04-04')).toBe(10000);
 });
 
 test('raising rent on 1 July leaves June unchanged', () => {
-  expect(prorate([MONTHLY_600, JULY_RAISE], '2027-06-01', '2027-06-30')).toBe(60000);
+  expect(prorateRent([MONTHLY_600, JULY_RAISE], '2027-06-01', '2027-06-30')).toBe(60000);
 });
 
 test('a week with a rent change uses the rate and month of each day', () => {
   // 3 × 600 / 30 + 4 × 700 / 31
-  expect(prorate([MONTHLY_600, JULY_RAISE], '2027-06-28', '2027-07-04')).toBe(15032);
+  expect(prorateRent([MONTHLY_600, JULY_RAISE], '2027-06-28', '2027-07-04')).toBe(15032);
 });
 
 test('days before the first rate have no rent', () => {
-  expect(prorate([JULY_RAISE], '2027-06-01', '2027-06-30')).toBe(0);
+  expect(prorateRent([JULY_RAISE], '2027-06-01', '2027-06-30')).toBe(0);
 });
 
 test('a rate of 0 ends the rent', () => {
   const end = { effectiveDate: '2027-04-11', amountCents: 0, period: 'month' };
-  expect(prorate([MONTHLY_600, end], '2027-04-01', '2027-04-30')).toBe(20000);
+  expect(prorateRent([MONTHLY_600, end], '2027-04-01', '2027-04-30')).toBe(20000);
 });
 
 test('the last of two rates with one effectiveDate applies', () => {
-  expect(prorate([MONTHLY_600, WEEKLY_100], '2027-04-05', '2027-04-11')).toBe(10000);
+  expect(prorateRent([MONTHLY_600, WEEKLY_100], '2027-04-05', '2027-04-11')).toBe(10000);
 });
 
 test('rounds half a cent up', () => {
-  expect(prorate([{ ...MONTHLY_600, amountCents: 15 }], '2027-04-01', '2027-04-01')).toBe(1);
+  expect(prorateRent([{ ...MONTHLY_600, amountCents: 15 }], '2027-04-01', '2027-04-01')).toBe(1);
 });
 
 test('a year is the sum of its rounded months', () => {
