@@ -17,12 +17,14 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
       role="button"
       disabled={disabled}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // A press that starts on a child is lost if that child is replaced, as a photo is when it loads.
+  base: { pointerEvents: 'box-only' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });
