@@ -87,7 +87,9 @@ const useStyles = createStyles(colors => ({
   },
   toast: {
     minHeight: heights.touchTarget,
-    maxWidth: '100%',
+    // A narrower toast would leave parts of the header's title showing.
+    width: '100%',
+    maxWidth: 560,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
