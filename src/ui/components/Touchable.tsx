@@ -17,7 +17,12 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
       role="button"
       disabled={disabled}
       {...props}
-      style={({ pressed }) => [styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
